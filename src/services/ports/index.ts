@@ -1,0 +1,57 @@
+import type { SendRequest } from './http';
+import type { Network } from './network';
+
+export interface Clock {
+  /** Wall time in milliseconds, for dates and stored deadlines. */
+  now(): number;
+  /** Milliseconds that never jump, for durations. */
+  elapsed(): number;
+  /** Resolves early, without error, when the signal aborts. */
+  sleep(ms: number, signal?: AbortSignal): Promise<void>;
+}
+
+export interface KeyValueStore {
+  readAll(): Promise<Record<string, string>>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Keychain {
+  read(name: string): Promise<string | null>;
+  write(name: string, secret: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  removeAll(): Promise<void>;
+}
+
+export type PermissionKind = 'localNetwork' | 'location';
+
+/** Null means that the system does not tell, as iOS for the local network. */
+export interface Permissions {
+  isGranted(kind: PermissionKind): Promise<boolean | null>;
+  request(kind: PermissionKind): Promise<boolean | null>;
+}
+
+export interface System {
+  /** BCP 47 tags, the preferred first. */
+  languages(): string[];
+  /** Such as "Pixel 8, Android 15". */
+  describePhone(): string;
+  /** Fires when the app returns to the front, also after a system prompt. */
+  onForeground(listener: () => void): () => void;
+  openAppSettings(): Promise<void>;
+  openWifiSettings(): Promise<void>;
+  dial(number: string): Promise<void>;
+}
+
+/** All that services may use of the phone. */
+export interface Device {
+  send: SendRequest;
+  network: Network;
+  permissions: Permissions;
+  keychain: Keychain;
+  keyValues: KeyValueStore;
+  system: System;
+  clock: Clock;
+  /** From a secure source. */
+  randomBytes(length: number): Uint8Array;
+}

@@ -1,0 +1,114 @@
+import type { Schema } from 'yup';
+import { createObservable, type Observable } from '../observable';
+import type { Device } from '../ports';
+import { createQueue } from '../tasks';
+
+export interface Store<T> extends Observable<T> {
+  /** Changes the value once it is saved. Rejects with StorageError otherwise. */
+  set(value: T): Promise<void>;
+  update(change: (current: T) => T): Promise<void>;
+  reset(): Promise<void>;
+}
+
+export interface StoreDefinition<T> {
+  key: string;
+  schema: Schema<T>;
+  initial: T;
+  /** `upgrades[0]` turns format 1 into format 2, and so on. */
+  upgrades?: ((older: unknown) => unknown)[];
+}
+
+export class StorageError extends Error {}
+
+export type Storage = Awaited<ReturnType<typeof openStorage>>;
+
+const INSTALLED_KEY = 'installed';
+
+/** Reads the phone's saved data once; each store is checked on first use. */
+export async function openStorage({
+  keyValues,
+  keychain,
+  clock,
+}: Pick<Device, 'keyValues' | 'keychain' | 'clock'>) {
+  const saved = await keyValues.readAll();
+  if (Object.keys(saved).length === 0) {
+    // iOS keeps keychain entries when an app is deleted.
+    await keychain.removeAll();
+    await keyValues.write(INSTALLED_KEY, '1');
+  }
+  const damagedKeys = createObservable<string[]>([]);
+
+  function open<T>(definition: StoreDefinition<T>): Store<T> {
+    const { key, initial, upgrades = [] } = definition;
+    const inOrder = createQueue();
+    let state: ReturnType<typeof createObservable<T>> | undefined;
+    let damagedText: string | undefined;
+
+    async function setDamagedAside() {
+      if (damagedText !== undefined) {
+        await keyValues.write(`damaged/${key}/${clock.now()}`, damagedText);
+        await keyValues.remove(key);
+        damagedText = undefined;
+      }
+    }
+
+    function load() {
+      const text = saved[key];
+      delete saved[key];
+      try {
+        return text === undefined ? initial : decode(text, definition);
+      } catch {
+        damagedText = text;
+        inOrder(async () => {
+          damagedKeys.set([...damagedKeys.get(), key]);
+          await setDamagedAside();
+        }).catch(() => undefined); // Tried again before the next save.
+        return initial;
+      }
+    }
+
+    const loaded = () => (state ??= createObservable(load()));
+
+    const update = (change: (current: T) => T) =>
+      inOrder(async () => {
+        const data = change(loaded().get());
+        if (data === loaded().get()) {
+          return;
+        }
+        try {
+          await setDamagedAside();
+          const format = upgrades.length + 1;
+          await keyValues.write(key, JSON.stringify({ format, data }));
+        } catch (error) {
+          throw new StorageError(`Could not save ${key}: ${error}`);
+        }
+        loaded().set(data);
+      });
+
+    return {
+      get: () => loaded().get(),
+      subscribe: listener => loaded().subscribe(listener),
+      set: value => update(() => value),
+      reset: () => update(() => initial),
+      update,
+    };
+  }
+
+  return {
+    open,
+    damagedKeys: damagedKeys as Observable<string[]>,
+    dismissDamageNotice: () => damagedKeys.set([]),
+  };
+}
+
+function decode<T>(text: string, definition: StoreDefinition<T>): T {
+  const { schema, upgrades = [] } = definition;
+  const { format, data } = JSON.parse(text);
+  if (!(format >= 1 && format <= upgrades.length + 1) || data === undefined) {
+    throw new Error(`Unknown format ${format}`);
+  }
+  const current = upgrades
+    .slice(format - 1)
+    .reduce<unknown>((older, upgrade) => upgrade(older), data);
+  return schema.validateSync(current, { strict: true });
+}
