@@ -1,0 +1,68 @@
+import {
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { provider } from './src/config/provider';
+import { device } from './src/device';
+import { useObserved } from './src/hooks/useObserved';
+import { ServicesContext } from './src/hooks/useServices';
+import { i18n } from './src/i18n';
+import { Navigation } from './src/navigation/Navigation';
+import { StartFailedScreen } from './src/screens/home/StartFailedScreen';
+import { createServices, type Services } from './src/services';
+import { PaletteProvider } from './src/theme';
+
+// The router answers without internet, so nothing waits for being online.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+void i18n.changeLanguage(device.system.languages()[0]);
+
+export default function App() {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <QueryClientProvider client={queryClient}>
+            <Start />
+          </QueryClientProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Start() {
+  const start = useQuery({
+    queryKey: ['services'],
+    queryFn: () => createServices(device, provider),
+    staleTime: 'static',
+  });
+  if (start.data) {
+    return <Running services={start.data} />;
+  }
+  return start.isError && <StartFailedScreen onRetry={start.refetch} />;
+}
+
+function Running({ services }: { services: Services }) {
+  useEffect(() => services.keepInSync(), [services]);
+  return (
+    <ServicesContext value={services}>
+      <PaletteProvider choice={useObserved(services.theme)}>
+        <Navigation />
+      </PaletteProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

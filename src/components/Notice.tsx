@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Tone, usePalette } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Fill, Row } from './Layout';
+
+const ICONS: Record<Tone, IconName> = {
+  primary: 'information-outline',
+  neutral: 'information-outline',
+  good: 'check-circle-outline',
+  warning: 'alert-outline',
+  fault: 'alert-circle-outline',
+};
+
+interface Props {
+  tone?: Tone;
+  title?: string;
+  text: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone = 'primary', title, text, children }: Props) {
+  const colors = usePalette()[tone];
+  return (
+    <Column style={[styles.notice, { backgroundColor: colors.tint }]}>
+      <Row top gap={10} role={tone === 'fault' ? 'alert' : 'status'}>
+        <Icon name={ICONS[tone]} color={colors.text} size={20} />
+        <Fill>
+          {title ? (
+            <AppText size="small" strong>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText size="small">{text}</AppText>
+        </Fill>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: 12, padding: 14 },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type Tone, usePalette } from '../theme';
+import { AppText } from './AppText';
+import { IconCircle, type IconName } from './Icon';
+import { Fill, Row } from './Layout';
+
+const MARKS = {
+  waiting: { icon: 'dots-horizontal', tone: 'neutral' },
+  passed: { icon: 'check-bold', tone: 'good' },
+  warning: { icon: 'exclamation-thick', tone: 'warning' },
+  failed: { icon: 'close-thick', tone: 'fault' },
+  skipped: { icon: 'minus', tone: 'neutral' },
+} satisfies Record<string, { icon: IconName; tone: Tone }>;
+
+export type ProgressState = keyof typeof MARKS | 'running';
+
+interface Props {
+  state: ProgressState;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+}
+
+/** One line of a live list: a check, or a step of a fix. */
+export function ProgressRow({ state, title, detail, children }: Props) {
+  const { t } = useTranslation();
+  const { primary } = usePalette();
+  return (
+    <Row top>
+      <View
+        accessible
+        role="img"
+        aria-label={`${title}: ${t(`common.state.${state}`)}`}
+        style={styles.mark}
+      >
+        {state === 'running' ? (
+          <ActivityIndicator aria-hidden color={primary.fill} />
+        ) : (
+          <IconCircle
+            name={MARKS[state].icon}
+            tone={MARKS[state].tone}
+            size={30}
+          />
+        )}
+      </View>
+      <Fill style={styles.text}>
+        <AppText strong tone={state === 'waiting' ? 'secondary' : undefined}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText size="small" tone="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </Fill>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: 30, height: 30, justifyContent: 'center' },
+  text: { paddingTop: 3 },
+});

@@ -1,0 +1,31 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of all that can be tapped: large enough, and dims when pressed. */
+export function Tappable({ style, ...rest }: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        (pressed || rest.disabled) && styles.dimmed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: 44, minWidth: 44 },
+  dimmed: { opacity: 0.6 },
+});

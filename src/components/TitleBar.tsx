@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../theme';
+import { AppText } from './AppText';
+import { Row } from './Layout';
+import { Logo } from './Logo';
+import { type RoundAction, RoundButton } from './RoundButton';
+
+interface Props {
+  title: string;
+  onBack?(): void;
+  action?: RoundAction;
+}
+
+export function TitleBar({ title, onBack, action }: Props) {
+  const { t } = useTranslation();
+  const { bar, border } = usePalette();
+  const paddingTop = useSafeAreaInsets().top + 6;
+  return (
+    <Row
+      gap={8}
+      style={[
+        styles.bar,
+        { backgroundColor: bar, borderBottomColor: border, paddingTop },
+      ]}
+    >
+      <View style={styles.side}>
+        {onBack && (
+          <RoundButton
+            icon="chevron-left"
+            tone="neutral"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+      </View>
+      <Row gap={8} style={styles.middle}>
+        <Logo size={26} />
+        <AppText size="title" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </AppText>
+      </Row>
+      <View style={styles.side}>{action && <RoundButton {...action} />}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: 16,
+    paddingBottom: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  side: { width: 44, height: 44 },
+  middle: { flex: 1, justifyContent: 'center' },
+  title: { flexShrink: 1 },
+});

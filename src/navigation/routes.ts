@@ -1,0 +1,39 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FixId } from '../../contract/problems';
+
+/** What the customer has already told or tried, passed on to Support. */
+export interface SupportContext {
+  topic?: string;
+  notes?: string[];
+}
+
+export type Routes = {
+  HomeTab: undefined;
+  HelpTab: undefined;
+  RouterTab: undefined;
+  SupportTab: undefined;
+  MoreTab: undefined;
+
+  Home: undefined;
+  Help: undefined;
+  Router: undefined;
+  Support: undefined;
+  More: undefined;
+
+  Analysis: undefined;
+  Fix: { fixId: FixId };
+  GuidedHelp: { topicId: string };
+  Instruction: { instructionId: string };
+  ContactSupport: SupportContext | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
