@@ -1,31 +1,31 @@
-import { LINKED_INSTRUCTIONS, PROBLEM_CODES } from '../problems';
+import { internetInstructions } from './content/internetInstructions';
+import { internetTopics } from './content/internetTopics';
+import { lineInstructions } from './content/lineInstructions';
+import { phoneInstructions } from './content/phoneInstructions';
+import { phoneTopics } from './content/phoneTopics';
+import { routerInstructions } from './content/routerInstructions';
+import { routerTopics } from './content/routerTopics';
+import { wifiInstructions } from './content/wifiInstructions';
+import { wifiTopics } from './content/wifiTopics';
 import type { HelpContent } from './schema';
 
+const guides = [
+  ...internetTopics,
+  ...wifiTopics,
+  ...phoneTopics,
+  ...routerTopics,
+];
+
 export const shippedHelp: HelpContent = {
+  // The newer copy wins, so move this date with every change of content.
   updatedAt: '2027-01-06T00:00:00Z',
-  topics: [
-    {
-      id: 'no_internet',
-      category: 'internet',
-      title: 'No internet at all',
-      summary: 'Nothing loads, on any device.',
-      keywords: ['offline'],
-      startId: 'no_internet-start',
-    },
+  topics: guides.map(guide => guide.topic),
+  nodes: guides.flatMap(guide => guide.nodes),
+  instructions: [
+    ...lineInstructions,
+    ...internetInstructions,
+    ...wifiInstructions,
+    ...phoneInstructions,
+    ...routerInstructions,
   ],
-  nodes: [
-    {
-      id: 'no_internet-start',
-      topic: 'no_internet',
-      kind: 'support',
-      text: 'Support can test your line from our side.',
-      answers: [],
-    },
-  ],
-  instructions: [...PROBLEM_CODES, ...LINKED_INSTRUCTIONS].map(id => ({
-    id,
-    title: 'Ask Support',
-    explanation: 'Support can test your line from our side.',
-    steps: [{ text: 'Tell Support what the check found.', imageUrl: null }],
-  })),
 };
