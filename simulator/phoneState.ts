@@ -1,0 +1,53 @@
+import type { PermissionKind } from '../src/services/ports';
+import {
+  isOnAir,
+  type NetworkName,
+  networkNames,
+  type RouterState,
+} from './router/state';
+
+export type Grant = 'granted' | 'denied' | 'unasked';
+
+/** What the phone's owner can set, and where they stand. */
+export interface PhoneSettings extends Record<PermissionKind, Grant> {
+  platform: 'android' | 'ios';
+  wifiOn: boolean;
+  mobileData: boolean;
+  airplaneMode: boolean;
+  /** The network that the phone has saved, and joins whenever it can. */
+  joined: { ssid: string; key: string } | null;
+  /** Taken when several radios carry that network. */
+  band: Exclude<NetworkName, 'guest'>;
+  signalDbm: number;
+}
+
+export function initialPhone({ wifi }: RouterState): PhoneSettings {
+  return {
+    platform: 'android',
+    wifiOn: true,
+    mobileData: true,
+    airplaneMode: false,
+    joined: { ssid: wifi.ghz5.ssid, key: wifi.ghz5.key },
+    band: 'ghz5',
+    signalDbm: -52,
+    localNetwork: 'granted',
+    location: 'unasked',
+  };
+}
+
+/** The router's network that the phone is on, or null when it is off WiFi. */
+export function joinedNetwork(
+  phone: PhoneSettings,
+  router: RouterState,
+): NetworkName | null {
+  if (phone.airplaneMode || !phone.wifiOn) {
+    return null;
+  }
+  const usable = networkNames(router).filter(
+    name =>
+      isOnAir(router, name) &&
+      router.wifi[name].ssid === phone.joined?.ssid &&
+      router.wifi[name].key === phone.joined.key,
+  );
+  return usable.includes(phone.band) ? phone.band : (usable[0] ?? null);
+}
