@@ -6,6 +6,12 @@ export type RouterFailure =
   | 'busy'
   | 'unsupported'
   | 'refused'
+  /** Not an IP address of a home network. Nothing was sent. */
+  | 'invalid_address'
+  /** Too long, too short, or with a character that the router forbids. */
+  | 'invalid_value'
+  /** Switching this radio off would leave no WiFi. Nothing was written. */
+  | 'last_radio'
   | 'password_needed'
   | 'user_needed'
   | 'wrong_password'
@@ -55,3 +61,13 @@ export const isRouterError = (
 ): error is RouterError =>
   error instanceof RouterError &&
   (kinds.length === 0 || kinds.includes(error.kind));
+
+/** A `catch` handler that turns the named failures, or all, into null. */
+export const nullOn =
+  (...kinds: RouterFailure[]) =>
+  (error: unknown) => {
+    if (isRouterError(error, ...kinds)) {
+      return null;
+    }
+    throw error;
+  };

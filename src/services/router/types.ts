@@ -41,6 +41,14 @@ export interface WifiNetwork {
   ssid: string;
   /** False for an open network, where the password protects nothing. */
   secured: boolean;
+  ssidLimits: SsidLimits;
+}
+
+export interface SsidLimits {
+  minLength: number;
+  maxLength: number;
+  /** Null when the router does not say. */
+  allowedCharacters: string | null;
 }
 
 /** How the router sees this phone. */
@@ -69,6 +77,23 @@ export interface PhoneAccount extends Omit<PhoneAccountSettings, 'password'> {
   registration: 'registered' | 'not_registered' | 'unknown';
 }
 
+/** Digits without a prefix, such as 49 and 30. Empty when not set. */
+export interface DiallingCodes {
+  countryCode: string;
+  areaCode: string;
+}
+
+/** `ended`: cancelled, expired or failed. */
+export type ConfirmationState = 'waiting' | 'confirmed' | 'ended';
+
+/** The router's request that someone at home approves a change. */
+export interface Confirmation {
+  state: ConfirmationState;
+  byButton: boolean;
+  /** To dial on a phone that is connected to the router. */
+  dialCode: string | null;
+}
+
 /** Every method rejects with RouterError only, and every write is read back. */
 export interface RouterClient {
   readonly identity: RouterIdentity;
@@ -88,6 +113,7 @@ export interface RouterClient {
   getWifiPassword(instance: number): Promise<string>;
   /** Null when the router does not see the phone, as behind a repeater. */
   getPhoneLink(phoneAddress: string): Promise<PhoneLink | null>;
+  /** Writes only what differs, so repeating it settles an `unconfirmed`. */
   setWifi(instance: number, change: WifiChange): Promise<void>;
   setGuest(change: WifiChange): Promise<void>;
 
@@ -96,4 +122,14 @@ export interface RouterClient {
     freeSlots: number[];
   }>;
   writePhone(slot: number, settings: PhoneAccountSettings): Promise<void>;
+  /** One request, for polling. */
+  getPhoneRegistration(slot: number): Promise<PhoneAccount['registration']>;
+  getDiallingCodes(): Promise<DiallingCodes>;
+  /** Writes only what differs. Takes +49, 0049 or 49, and 030 or 30. */
+  setDiallingCodes(codes: Partial<DiallingCodes>): Promise<void>;
+
+  /** After `confirmation_needed`. Once confirmed, repeat the write. */
+  startConfirmation(): Promise<Confirmation>;
+  getConfirmationState(): Promise<ConfirmationState>;
+  stopConfirmation(): Promise<void>;
 }
