@@ -9,12 +9,7 @@ export type SessionStatus =
   | 'Disconnecting'
   | 'Disconnected';
 export type Misbehaviour =
-  | 'hang'
-  | 'drop'
-  | 'html'
-  | 'broken_xml'
-  | 'wrong_shape'
-  | 'oversized';
+  'hang' | 'drop' | 'html' | 'broken_xml' | 'wrong_shape' | 'oversized';
 export type NetworkName = 'ghz2' | 'ghz5' | 'ghz6' | 'guest';
 
 export interface WifiNetwork {
@@ -44,6 +39,8 @@ export interface RouterState {
   tr064Enabled: boolean;
   igdEnabled: boolean;
   oldFirmware: boolean;
+  /** Reports differ: one box gave 502 for `<Action/>`, yet working clients send it. */
+  acceptsSelfClosing: boolean;
   login: { users: string[]; lastUser: string | null; password: string };
 
   /** What the line gives. `linkStatus` and `sessionStatus` say what the router reports. */
@@ -89,6 +86,8 @@ export interface RouterState {
     description: Misbehaviour | null;
     soap: Misbehaviour | null;
     statusActions: boolean;
+    /** HTTP 503 for whatever needs a login, as after too many tries. */
+    loginThrottled: boolean;
     ignoreReboot: boolean;
     /** Writes are applied, then the connection is cut. */
     loseWriteReplies: boolean;
@@ -158,6 +157,7 @@ export function initialState(now: number): RouterState {
     tr064Enabled: true,
     igdEnabled: true,
     oldFirmware: false,
+    acceptsSelfClosing: false,
     login: { users: ['box4711'], lastUser: 'box4711', password: 'maple1234' },
     link: 'up',
     session: {
@@ -199,6 +199,7 @@ export function initialState(now: number): RouterState {
       description: null,
       soap: null,
       statusActions: false,
+      loginThrottled: false,
       ignoreReboot: false,
       loseWriteReplies: false,
       ignoreWrites: false,
