@@ -1,0 +1,3 @@
+export interface AttemptTables {
+  attempts: { key: string; count: number; resetsAt: Date };
+}

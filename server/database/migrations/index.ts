@@ -1,0 +1,13 @@
+import type { Migration } from 'kysely';
+import * as attempts from './001-attempts';
+import * as outages from './002-outages';
+import * as help from './003-help';
+import * as feedback from './004-feedback';
+
+/** Applied in order of name. Add new steps; never change a released one. */
+export const migrations: Record<string, Migration> = {
+  '001-attempts': attempts,
+  '002-outages': outages,
+  '003-help': help,
+  '004-feedback': feedback,
+};

@@ -1,0 +1,62 @@
+import {
+  type AnySchema,
+  ArraySchema,
+  type ISchema,
+  ObjectSchema,
+  ValidationError,
+} from 'yup';
+import { invalid } from './refusals';
+
+const WRONG_TYPE = 'This is the wrong kind of value.';
+const UNKNOWN_FIELD = 'This holds a field that we do not know.';
+
+/** yup's own messages for these quote the input. */
+const quietMessages: Record<string, string> = {
+  typeError: WRONG_TYPE,
+  noUnknown: UNKNOWN_FIELD,
+  exact: UNKNOWN_FIELD,
+};
+
+/** Converts nothing and drops undeclared fields. Throws `Refused`. */
+export function checkInput<T>(schema: AnySchema<T>, input: unknown): T {
+  try {
+    schema.validateSync(input, { strict: true, disableStackTrace: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    const { type = '', message, path } = error;
+    throw invalid(quietMessages[type] ?? message, path || undefined);
+  }
+  return declaredPart(schema, input) as T;
+}
+
+/** yup's `stripUnknown` needs casting, which also converts values. */
+export function declaredPart(
+  declared: ISchema<unknown>,
+  value: unknown,
+  parent?: unknown,
+): unknown {
+  if (typeof value !== 'object' || value === null) {
+    return value;
+  }
+  const schema = declared.resolve({ value, parent });
+  if (schema instanceof ArraySchema && Array.isArray(value)) {
+    const { innerType } = schema;
+    return innerType
+      ? value.map(item => declaredPart(innerType, item, value))
+      : value;
+  }
+  if (schema instanceof ObjectSchema) {
+    const fields = schema.fields as Record<string, ISchema<unknown>>;
+    return Object.fromEntries(
+      Object.entries(fields)
+        .filter(([name]) => Object.hasOwn(value, name))
+        .map(([name, field]) => [
+          name,
+          declaredPart(field, Reflect.get(value, name), value),
+        ]),
+    );
+  }
+  return value;
+}

@@ -1,0 +1,25 @@
+import { parse } from 'node:querystring';
+import { PROBE_NONCE, probeReply } from '../../contract/probe';
+import type { DirectRoute } from '../http/httpServer';
+import { invalid, sendRefusal } from '../http/refusals';
+
+const badNonce = invalid('Use 16 to 64 lower-case hex digits.', 'nonce');
+const badSize = invalid('Use "small" or "large".', 'size');
+
+export const answerProbe: DirectRoute = (response, query) => {
+  const { nonce, size = 'small' } = parse(query);
+  if (typeof nonce !== 'string' || !PROBE_NONCE.test(nonce)) {
+    return sendRefusal(response, badNonce);
+  }
+  if (size !== 'small' && size !== 'large') {
+    return sendRefusal(response, badSize);
+  }
+  const body = probeReply(nonce, size);
+  response.writeHead(200, {
+    'Content-Type': 'text/plain',
+    'Content-Length': body.length,
+    // Compressed on the way, the large reply would fit one small packet.
+    'Cache-Control': 'no-store, no-transform',
+  });
+  response.end(body, 'latin1');
+};
