@@ -1,5 +1,4 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { control } from './control';
 import { descriptionPath, documentAt } from './descriptions';
@@ -7,7 +6,7 @@ import { Login } from './login';
 import { Machine } from './machine';
 import { htmlReply, spoil, xmlReply, type Reply } from './replies';
 import { servicesOf } from './services';
-import { openPorts } from './sockets';
+import { openPorts, readBody } from './sockets';
 import { isRunning } from './state';
 import type { RouterCall, RouterOptions, SimulatedRouter } from './types';
 
@@ -15,7 +14,6 @@ export * from './state';
 export type * from './types';
 
 const MAX_CALLS = 1000;
-const MAX_REQUEST_BYTES = 65_536;
 const TICK_MS = 20;
 
 const copy = <T>(value: T): T => JSON.parse(JSON.stringify(value));
@@ -64,13 +62,10 @@ export async function startRouter(
     request: IncomingMessage,
     response: ServerResponse,
   ): Promise<Reply> {
-    if (request.headers['transfer-encoding']) {
-      return htmlReply(411, '411 Length Required');
-    }
-    if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) {
+    const body = await readBody(request);
+    if (body === null) {
       return htmlReply(413, '413 Request Too Large');
     }
-    const body = await text(request);
     if (state.faults.replyDelayMs > 0) {
       await sleep(state.faults.replyDelayMs, null, { ref: false });
     }

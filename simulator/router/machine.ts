@@ -3,7 +3,6 @@ import {
   initialState,
   isOnline,
   networkNames,
-  type NetworkName,
   type PhoneAccount,
   type RouterEvent,
   type RouterPatch,
@@ -42,6 +41,7 @@ export class Machine {
   private readonly listeners = new Set<(event: RouterEvent) => void>();
   private readonly events: RouterEvent[] = [];
   private wasOnline: boolean;
+  private published: string;
 
   constructor({ state = {}, now = Date.now, register }: RouterOptions) {
     this.now = now;
@@ -50,11 +50,14 @@ export class Machine {
     merge(this.state, state);
     this.wasOnline = isOnline(this.state);
     this.followSession(now());
+    this.published = JSON.stringify(this.state);
   }
 
   onChange(listener: (event: RouterEvent) => void): () => void {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
   }
 
   /** Listeners hear of it once the change is complete. */
@@ -126,7 +129,13 @@ export class Machine {
   }
 
   private publish(): void {
-    const events = this.events.splice(0).concat({ type: 'changed' });
+    const events = this.events.splice(0);
+    const current = JSON.stringify(this.state);
+    // Only on a real change, so that a listener may answer it with an update.
+    if (current !== this.published) {
+      this.published = current;
+      events.push({ type: 'changed' });
+    }
     for (const event of events) {
       [...this.listeners].forEach(listener => listener(event));
     }
@@ -179,7 +188,7 @@ export class Machine {
       due.session = null;
       this.announce({ type: 'reconnected' });
     });
-    networkNames(this.state).forEach((name: NetworkName, index) =>
+    networkNames(this.state).forEach((name, index) =>
       when(wifi[name].upAt, () => {
         wifi[name].upAt = null;
         this.announce({ type: 'radio_up', instance: index + 1 });

@@ -4,6 +4,8 @@ import https from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import { generate } from 'selfsigned';
 
+const MAX_REQUEST_BYTES = 65_536;
+
 let certificate: ReturnType<typeof generate> | undefined;
 
 /** Like a real router's: self-signed, and for a name, never for the address. */
@@ -19,6 +21,21 @@ function ownCertificate(): ReturnType<typeof generate> {
     ],
   });
   return certificate;
+}
+
+/** Null past the limit. The rest is drained, so that the refusal reaches the client. */
+export async function readBody(
+  request: http.IncomingMessage,
+): Promise<string | null> {
+  const chunks: Buffer[] = [];
+  let size = 0;
+  for await (const chunk of request) {
+    size += chunk.length;
+    if (size <= MAX_REQUEST_BYTES) {
+      chunks.push(chunk);
+    }
+  }
+  return size > MAX_REQUEST_BYTES ? null : Buffer.concat(chunks).toString();
 }
 
 export async function openPorts(listener: http.RequestListener) {

@@ -125,7 +125,7 @@ export type RouterEvent =
   | { type: 'radio_toggled'; instance: number; enabled: boolean }
   | { type: 'radio_up' | 'wifi_changed'; instance: number }
   | { type: 'registration'; index: number; registered: boolean }
-  /** Follows every other event, and any other change of state. */
+  /** Follows any change of state. */
   | { type: 'changed' };
 
 export const instantTimings: RouterPatch['timings'] = {

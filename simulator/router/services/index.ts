@@ -22,6 +22,10 @@ const NEW_FIRMWARE_OUTPUTS = [
   'X_AVM-DE_ChannelWidth',
   'X_AVM-DE_AutoChannelEnabled',
   'X_AVM-DE_VoIPStatus',
+  'X_AVM-DE_DownstreamCurrentUtilization',
+  'X_AVM-DE_UpstreamCurrentUtilization',
+  'X_AVM-DE_DownstreamCurrentMaxSpeed',
+  'X_AVM-DE_UpstreamCurrentMaxSpeed',
 ];
 
 function tr064Rows(state: RouterState): Row[] {
@@ -54,7 +58,7 @@ function tr064Services(state: RouterState): Service[] {
     id: `urn:${authority}-com:serviceId:${name.replace(':', '')}`,
     device,
     controlUrl: `/upnp/control/${path}`,
-    scpdUrl: `/${path.replace(/\d$/, '')}SCPD.xml`,
+    scpdUrl: `/${path.replace(/(ection)?\d$/, '')}SCPD.xml`,
     actions: Object.fromEntries(
       Object.entries(actions).filter(
         ([, action]) => !(state.oldFirmware && action.newFirmwareOnly),
