@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { string } from 'yup';
 
 /** PostgreSQL cannot store NUL or half of a surrogate pair. */
@@ -14,6 +15,14 @@ export const idField = () =>
     .typeError('Must be text.')
     .matches(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, "-" or "_".');
 
+/** Date.parse turns 30 February into March; parseISO reads more spellings. */
+function isOnTheCalendar(text: string) {
+  const year = new Date(text).getUTCFullYear();
+  return (
+    year >= 1900 && year <= 9999 && !Number.isNaN(parseISO(text).getTime())
+  );
+}
+
 export const instantField = () =>
   string()
     .typeError('Must be text.')
@@ -24,5 +33,5 @@ export const instantField = () =>
     .test(
       'on-the-calendar',
       'This date does not exist.',
-      value => value == null || !Number.isNaN(Date.parse(value)),
+      value => value == null || isOnTheCalendar(value),
     );

@@ -1,8 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { object, string } from 'yup';
 import type { Context } from '../context';
+import type { Db } from '../database/tables';
 import type { App } from '../http/createApp';
 import { Refused } from '../http/refusals';
+
+const PATIENCE_MS = 3000;
+
+const isAnswering = (db: Db) =>
+  Promise.race([
+    sql`select 1`.execute(db).then(
+      () => true,
+      () => false,
+    ),
+    sleep(PATIENCE_MS, false, { ref: false }),
+  ]);
 
 export function healthRoutes(app: App, { db }: Context) {
   app.get(
@@ -12,9 +25,7 @@ export function healthRoutes(app: App, { db }: Context) {
       schema: { response: { 200: object({ status: string().required() }) } },
     },
     async () => {
-      try {
-        await sql`select 1`.execute(db);
-      } catch {
+      if (!(await isAnswering(db))) {
         throw new Refused(503, {
           code: 'database_unavailable',
           message: 'The service is not ready. Please try again later.',

@@ -32,7 +32,10 @@ export async function helpRoutes(app: App, context: Context) {
     app.get<{ Reply: Buffer }>(
       `/${name}`,
       { config: { access: 'public' }, schema: { response: { 200: schema } } },
-      (_request, reply) => reply.type(JSON_TYPE).send(replies.current[name]),
+      async (_request, reply) => {
+        reply.type(JSON_TYPE);
+        return replies.current[name];
+      },
     );
   }
 

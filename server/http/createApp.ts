@@ -34,7 +34,10 @@ export async function createApp(
     try {
       return { value: checkInput(schema, input) };
     } catch (error) {
-      return { error: error as Error };
+      if (error instanceof Refused) {
+        return { error };
+      }
+      throw error;
     }
   });
   app.setSerializerCompiler<AnySchema>(

@@ -17,8 +17,20 @@ const quietMessages: Record<string, string> = {
   exact: UNKNOWN_FIELD,
 };
 
+/** yup pretty-prints a value of the wrong type, at a cost of depth squared. */
+const MAX_DEPTH = 16;
+
+const isDeeperThan = (depth: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 ||
+    Object.values(value).some(part => isDeeperThan(depth - 1, part)));
+
 /** Converts nothing and drops undeclared fields. Throws `Refused`. */
 export function checkInput<T>(schema: AnySchema<T>, input: unknown): T {
+  if (isDeeperThan(MAX_DEPTH, input)) {
+    throw invalid(`Nest at most ${MAX_DEPTH} levels deep.`);
+  }
   try {
     schema.validateSync(input, { strict: true, disableStackTrace: true });
   } catch (error) {
@@ -26,6 +38,9 @@ export function checkInput<T>(schema: AnySchema<T>, input: unknown): T {
       throw error;
     }
     const { type = '', message, path } = error;
+    if (!path && (type === 'typeError' || type === 'nullable')) {
+      throw invalid('The request is empty or has the wrong form.');
+    }
     throw invalid(quietMessages[type] ?? message, path || undefined);
   }
   return declaredPart(schema, input) as T;

@@ -1,0 +1,92 @@
+import { probePath } from '../contract/probe';
+import { shippedHelp } from '../contract/help/shipped';
+import { FEEDBACK_PER_ADDRESS } from './feedback/routes';
+import { startTestServer } from './testing';
+import {
+  eventually,
+  manualClock,
+  openTestDatabase,
+  sampleFeedback,
+  sampleNotice,
+} from './testing/helpers';
+import { startPostgres } from './testing/postgres';
+
+const clock = manualClock(Date.parse(shippedHelp.updatedAt));
+let postgres;
+let instances = [];
+beforeAll(async () => {
+  postgres = await startPostgres();
+  instances = await Promise.all(
+    [1, 2].map(() => startTestServer({ databaseUrl: postgres.url, clock })),
+  );
+});
+afterAll(async () => {
+  await Promise.all(instances.map(instance => instance.close()));
+  await postgres?.remove();
+});
+
+const noticeIds = async ({ request }) =>
+  (await request('GET', '/status/outage')).body.notices.map(({ id }) => id);
+
+test("one instance shows the other's notices and help", async () => {
+  const [first, second] = instances;
+  const updatedAt = new Date(clock.now() + 1000).toISOString();
+  await first.desk('PUT', '/desk/outages/shared', sampleNotice());
+  await first.desk('PUT', '/desk/help', { ...shippedHelp, updatedAt });
+  await eventually(async () => {
+    expect(await noticeIds(second)).toContain('shared');
+    expect((await second.request('GET', '/help')).body.updatedAt).toBe(
+      updatedAt,
+    );
+  });
+});
+
+test('instances share attempt limits', async () => {
+  const statuses = [];
+  for (let n = 0; n <= FEEDBACK_PER_ADDRESS.attempts; n++) {
+    statuses.push(
+      (
+        await instances[n % 2].request(
+          'POST',
+          '/feedback',
+          sampleFeedback({ id: `f${n}` }),
+        )
+      ).status,
+    );
+  }
+  expect(statuses.indexOf(429)).toBe(FEEDBACK_PER_ADDRESS.attempts);
+});
+
+test('keeps answering while the database is down, and catches up', async () => {
+  const [first, second] = instances;
+  await first.desk('PUT', '/desk/outages/before', sampleNotice());
+  // Written without an event, as if the event had been missed.
+  const { db, close } = await openTestDatabase(first.settings);
+  const notice = JSON.stringify(sampleNotice({ id: 'missed' }));
+  await db.insertInto('outages').values({ id: 'missed', notice }).execute();
+  await close();
+
+  await postgres.stop();
+  expect(await noticeIds(first)).toContain('before');
+  expect(
+    (await fetch(first.url + probePath('a'.repeat(16), 'small'))).status,
+  ).toBe(200);
+  expect((await first.request('GET', '/help')).status).toBe(200);
+  expect((await first.request('GET', '/health')).status).toBe(503);
+  expect(
+    (await first.desk('PUT', '/desk/outages/lost', sampleNotice())).body.code,
+  ).toBe('server_error');
+  await expect(startTestServer({ databaseUrl: postgres.url })).rejects.toThrow(
+    'Cannot connect to DATABASE_URL',
+  );
+
+  await postgres.start();
+  await eventually(async () =>
+    expect(await noticeIds(second)).toContain('missed'),
+  );
+  expect((await first.request('GET', '/health')).status).toBe(200);
+  await first.desk('PUT', '/desk/outages/after', sampleNotice());
+  await eventually(async () =>
+    expect(await noticeIds(second)).toContain('after'),
+  );
+});

@@ -1,0 +1,45 @@
+import { readSettings } from './settings';
+
+const secrets = {
+  DESK_TOKEN: 'a-long-desk-token',
+  SECRET_KEY: 'ab'.repeat(32),
+};
+
+test('names every missing secret at once', () => {
+  expect(() => readSettings({ SECRET_KEY: '' })).toThrow(
+    /DESK_TOKEN is missing.*\nSECRET_KEY is missing/,
+  );
+});
+
+test('stays on loopback and trusts no proxy by default', () => {
+  expect(readSettings(secrets)).toMatchObject({
+    host: '127.0.0.1',
+    trustProxy: undefined,
+    databaseUrl: undefined,
+  });
+});
+
+test('reads a list of proxies', () => {
+  expect(
+    readSettings({ ...secrets, TRUST_PROXY: '127.0.0.0/8, ::1' }).trustProxy,
+  ).toEqual(['127.0.0.0/8', '::1']);
+});
+
+test.each([
+  ['HOST', 'two words'],
+  ['PORT', '65536'],
+  ['PORT', '80a'],
+  ['PUBLIC_URL', 'help.example'],
+  ['DATABASE_URL', 'mysql://user:hunter2@127.0.0.1/db'],
+  ['SMTP_URL', 'smtp://user:hunter2@['],
+  ['DESK_TOKEN', 'hunter2'],
+  ['SECRET_KEY', 'z'.repeat(64)],
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '1'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['TRUST_PROXY', '127.0.0.1/33'],
+])('names a bad %s without showing it (%s)', (name, value) => {
+  const read = () => readSettings({ ...secrets, [name]: value });
+  expect(read).toThrow(`${name} is not valid`);
+  expect(read).not.toThrow(value);
+});
