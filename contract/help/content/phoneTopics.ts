@@ -23,7 +23,7 @@ export const phoneTopics = [
     },
     {
       start: ask(
-        `${USE_A_MOBILE} Does the internet work at home?`,
+        'Does the internet work at home?',
         [
           ['Yes', 'before', 'yes'],
           ['No', 'no_internet-start', 'no'],

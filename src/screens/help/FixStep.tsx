@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FixId } from '../../../contract/problems';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { type ActionStepProps, DidItWork, SkipAction } from './DidItWork';
+
+export function FixStep({
+  fixId,
+  ...onward
+}: ActionStepProps & { fixId: FixId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [opened, setOpened] = useState(false);
+  if (opened) {
+    return <DidItWork {...onward} />;
+  }
+  return (
+    <Column>
+      <Button
+        icon="auto-fix"
+        label={t(`help.fix.${fixId}`)}
+        onPress={() => {
+          navigation.navigate('Fix', { fixId });
+          setOpened(true);
+        }}
+      />
+      <SkipAction {...onward} />
+    </Column>
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+/** For a link to something that the provider has since removed. */
+export function MissingHelp() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('help.title')}>
+      <EmptyState
+        icon="lifebuoy"
+        title={t('help.missing.title')}
+        text={t('help.missing.text')}
+      >
+        <Button
+          label={t('help.contactSupport')}
+          onPress={() => navigation.navigate('ContactSupport')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

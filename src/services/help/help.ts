@@ -1,0 +1,112 @@
+import { object } from 'yup';
+import { instantField } from '../../../contract/fields';
+import {
+  type HelpContent,
+  helpContentSchema,
+  helpReplySchema,
+  instructionsReplySchema,
+} from '../../../contract/help/schema';
+import { shippedHelp } from '../../../contract/help/shipped';
+import { findHelpFlaws } from '../../../contract/help/verify';
+import { type Api, ApiError } from '../api/api';
+import { isoNow } from '../clock';
+import type { Observable } from '../observable';
+import type { Device } from '../ports';
+import { type Storage, StorageError } from '../storage/storage';
+import { createFeedbackQueue } from './feedbackQueue';
+
+export interface HelpDependencies {
+  api: Api;
+  storage: Storage;
+  device: Pick<Device, 'clock' | 'randomBytes'>;
+}
+
+export interface CurrentHelp extends HelpContent {
+  /** When the server last confirmed this copy; null if it never has. */
+  fetchedAt: string | null;
+}
+
+export type Help = ReturnType<typeof createHelp>;
+
+const cacheSchema = object({
+  fetchedAt: instantField().nullable().defined(),
+  /** Null while the server has nothing newer than the shipped copy. */
+  content: helpContentSchema.nullable().defined(),
+});
+
+const isNewerThanShipped = ({ updatedAt }: { updatedAt: string }) =>
+  Date.parse(updatedAt) > Date.parse(shippedHelp.updatedAt);
+
+const isFlawless = (content: HelpContent) =>
+  findHelpFlaws(content).length === 0;
+
+export function createHelp(dependencies: HelpDependencies) {
+  const { api, storage, device } = dependencies;
+  const cache = storage.open({
+    key: 'help',
+    schema: cacheSchema,
+    initial: { fetchedAt: null, content: null },
+  });
+  let shown: { from: unknown; help: CurrentHelp } | undefined;
+  let refreshing: Promise<boolean> | undefined;
+
+  // An app update can overtake the cached copy, or link to what it lacks.
+  function currentHelp() {
+    const cached = cache.get();
+    if (shown?.from !== cached) {
+      const { content, fetchedAt } = cached;
+      const usable =
+        content && isNewerThanShipped(content) && isFlawless(content);
+      shown = {
+        from: cached,
+        help: { ...(usable ? content : shippedHelp), fetchedAt },
+      };
+    }
+    return shown.help;
+  }
+
+  async function fetchNewerContent(): Promise<HelpContent | null> {
+    const help = await api({ path: '/help', reply: helpReplySchema });
+    if (!isNewerThanShipped(help)) {
+      return null;
+    }
+    const { updatedAt, instructions } = await api({
+      path: '/instructions',
+      reply: instructionsReplySchema,
+    });
+    const content = { ...help, instructions };
+    // The dates differ when new help was published between the two requests.
+    if (updatedAt !== help.updatedAt || !isFlawless(content)) {
+      throw new ApiError('bad_reply');
+    }
+    return content;
+  }
+
+  async function updateCache() {
+    try {
+      const content = await fetchNewerContent();
+      await cache.set({ content, fetchedAt: isoNow(device.clock) });
+      return true;
+    } catch (error) {
+      if (error instanceof ApiError || error instanceof StorageError) {
+        return false;
+      }
+      throw error;
+    } finally {
+      refreshing = undefined;
+    }
+  }
+
+  const content: Observable<CurrentHelp> = {
+    get: currentHelp,
+    subscribe: cache.subscribe,
+  };
+
+  return {
+    content,
+    /** Resolves with false, and keeps the copy in use, when it cannot update. */
+    refresh: () => (refreshing ??= updateCache()),
+    clearCache: cache.reset,
+    ...createFeedbackQueue(dependencies),
+  };
+}
