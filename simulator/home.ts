@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ServerAddresses } from '../src/config/types';
 import { systemClock } from '../src/services/clock';
 import { createObservable } from '../src/services/observable';
@@ -15,7 +16,6 @@ import {
   type RoundTrip,
 } from './network/transport';
 import { createNoticePublisher, type Desk } from './notices';
-import { isSame } from './patches';
 import { createPhone } from './phone';
 import { initialPhone, joinedNetwork, type PhoneSettings } from './phoneState';
 import {
@@ -101,7 +101,7 @@ export async function startHome(options: HomeOptions) {
   function changed() {
     const situation = look();
     const association = associationOf(situation);
-    if (!isSame(association, situation.router.association)) {
+    if (!isDeepStrictEqual(association, situation.router.association)) {
       router.update({ association });
     }
     changes.set(changes.get() + 1);

@@ -5,7 +5,7 @@ export type Desk = (
   method: 'PUT' | 'DELETE',
   path: string,
   body?: object,
-) => Promise<unknown>;
+) => Promise<{ status: number }>;
 
 const MINUTE_MS = 60_000;
 const minutesFromNow = (minutes: number) =>
@@ -18,18 +18,25 @@ export function createNoticePublisher(desk: Desk) {
   const published = new Set<FaultId>();
   const inTurn = createQueue();
 
+  async function tellDesk(...call: Parameters<Desk>) {
+    const { status } = await desk(...call);
+    if (status !== 200) {
+      throw new Error(`The server answered ${status} to ${call[1]}.`);
+    }
+  }
+
   return (faults: readonly FaultId[]) =>
     inTurn(async () => {
       for (const id of published) {
         if (!faults.includes(id)) {
-          await desk('DELETE', pathOf(id));
+          await tellDesk('DELETE', pathOf(id));
           published.delete(id);
         }
       }
       for (const id of faults) {
         const { notice } = FAULTS[id];
         if (notice && !published.has(id)) {
-          await desk('PUT', pathOf(id), {
+          await tellDesk('PUT', pathOf(id), {
             ...notice,
             startsAt: minutesFromNow(-20),
             expectedEndAt: minutesFromNow(120),

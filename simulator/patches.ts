@@ -26,7 +26,3 @@ export function valuesUnder<T extends object>(patch: T, state: object): T {
     }),
   ) as T;
 }
-
-/** For plain data with its keys in the same order. */
-export const isSame = (one: unknown, other: unknown) =>
-  JSON.stringify(one) === JSON.stringify(other);

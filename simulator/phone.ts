@@ -11,7 +11,7 @@ import {
   ROUTER_PORT,
   type Situation,
 } from './network/situation';
-import type { PhoneSettings } from './phoneState';
+import type { Opened, PhoneSettings } from './phoneState';
 
 const FREQUENCY_MHZ = { ghz2: 2437, ghz5: 5180, ghz6: 5975, guest: 2437 };
 const PHONE_NAMES = {
@@ -20,11 +20,6 @@ const PHONE_NAMES = {
 };
 const ANNOUNCEMENT_MS = 150;
 const PROMPT_MS = 1500;
-
-/** What the app last asked the system to open. */
-export type Opened =
-  | { screen: 'app_settings' | 'wifi_settings' }
-  | { screen: 'dialler'; number: string };
 
 interface PhoneParts {
   look(): Situation;

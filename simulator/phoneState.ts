@@ -21,6 +21,11 @@ export interface PhoneSettings extends Record<PermissionKind, Grant> {
   signalDbm: number;
 }
 
+/** What the app last asked the system to open. */
+export type Opened =
+  | { screen: 'app_settings' | 'wifi_settings' }
+  | { screen: 'dialler'; number: string };
+
 export function initialPhone({ wifi }: RouterState): PhoneSettings {
   return {
     platform: 'android',

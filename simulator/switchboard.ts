@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type Conditions, HEALTHY } from './conditions';
 import { FAULT_IDS, type FaultId, FAULTS } from './faults';
-import { isSame, mergePatches, valuesUnder } from './patches';
+import { mergePatches, valuesUnder } from './patches';
 import type { PhoneSettings } from './phoneState';
 import type { RouterEvent, RouterPatch, SimulatedRouter } from './router';
 
@@ -30,7 +31,7 @@ export function createSwitchboard(router: SimulatedRouter, now: () => number) {
     return (
       id === 'band_off' &&
       wifi !== undefined &&
-      !isSame(wifi, valuesUnder(wifi, router.state.wifi))
+      !isDeepStrictEqual(wifi, valuesUnder(wifi, router.state.wifi))
     );
   }
 
