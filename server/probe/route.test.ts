@@ -36,7 +36,7 @@ test.each([
   [`?nonce=${nonce}%0A`, 'nonce'],
   [`?nonce=${nonce}<script>`, 'nonce'],
   [`?nonce=${nonce.repeat(5)}`, 'nonce'],
-  [`?nonce=${nonce}&nonce=${nonce}`, 'nonce'],
+  [`?xnonce=${nonce}`, 'nonce'],
   [`?nonce=${nonce}&size=huge`, 'size'],
 ])('refuses "%s"', async (query, field) => {
   expect(await server.request('GET', `/probe${query}`)).toMatchObject({

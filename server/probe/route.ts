@@ -1,14 +1,18 @@
-import { parse } from 'node:querystring';
 import { PROBE_NONCE, probeReply } from '../../contract/probe';
 import type { DirectRoute } from '../http/httpServer';
 import { invalid, sendRefusal } from '../http/refusals';
+
+// Neither value needs decoding, and a query parser would slow the route.
+const NONCE = /(?:^|&)nonce=([^&]*)/;
+const SIZE = /(?:^|&)size=([^&]*)/;
 
 const badNonce = invalid('Use 16 to 64 lower-case hex digits.', 'nonce');
 const badSize = invalid('Use "small" or "large".', 'size');
 
 export const answerProbe: DirectRoute = (response, query) => {
-  const { nonce, size = 'small' } = parse(query);
-  if (typeof nonce !== 'string' || !PROBE_NONCE.test(nonce)) {
+  const nonce = NONCE.exec(query)?.[1] ?? '';
+  const size = SIZE.exec(query)?.[1] ?? 'small';
+  if (!PROBE_NONCE.test(nonce)) {
     return sendRefusal(response, badNonce);
   }
   if (size !== 'small' && size !== 'large') {
@@ -21,5 +25,5 @@ export const answerProbe: DirectRoute = (response, query) => {
     // Compressed on the way, the large reply would fit one small packet.
     'Cache-Control': 'no-store, no-transform',
   });
-  response.end(body, 'latin1');
+  response.end(body);
 };
