@@ -49,4 +49,9 @@ const ios: Permissions = {
   },
 };
 
-export const permissions = Platform.OS === 'android' ? android : ios;
+const current = () => (Platform.OS === 'android' ? android : ios);
+
+export const permissions: Permissions = {
+  isGranted: kind => current().isGranted(kind),
+  request: kind => current().request(kind),
+};
