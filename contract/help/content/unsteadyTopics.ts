@@ -99,12 +99,18 @@ export const unsteadyTopics = [
       where: ask('That points to the WiFi. Where does it drop?', [
         ['In some rooms only', 'weak_wifi-place'],
         ['On one device only', 'cannot_join_wifi-rejoin'],
-        ['Everywhere, on all devices', 'wifi'],
+        ['On several devices, but not this phone', 'wifi'],
+        ['Everywhere, on all devices', 'restart'],
       ]),
+      restart: fix(
+        'restart_router',
+        'A restart renews the WiFi, and lets the router look for a quieter channel.',
+        'wifi_support',
+      ),
       wifi: fix(
         'restart_wifi',
-        'Restarting the WiFi lets the router look for a quieter channel.',
-        'wifi_support',
+        'Those devices may be on another WiFi band than this phone. The app can restart that band.',
+        'restart',
       ),
       wifi_support: support(
         'The router or the line may have a fault that the app cannot see. Tell us when it drops.',

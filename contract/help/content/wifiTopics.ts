@@ -61,12 +61,12 @@ export const wifiTopics = [
     {
       start: ask('Does it work well in the room where the router is?', [
         ['Yes', 'place'],
-        ['No, it is poor there too', 'wifi'],
+        ['No, it is poor there too', 'restart'],
       ]),
       place: show('weak_signal', 'The signal is fading on its way to you.'),
-      wifi: fix(
-        'restart_wifi',
-        'Restarting the WiFi lets the router look for a quieter channel.',
+      restart: fix(
+        'restart_router',
+        'A restart renews the WiFi, and lets the router look for a quieter channel.',
         'support',
       ),
       support: support(
