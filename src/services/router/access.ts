@@ -48,7 +48,8 @@ export function createRouterAccess(device: Device, storage: Storage) {
   const sessions = new WeakMap<RouterClient, Session>();
 
   function clientFor({ description, igd }: Gateway) {
-    if (description.protocol === 'igd') {
+    // Other makers' TR-064 has neither this login nor these actions.
+    if (description.protocol === 'igd' || !description.isFritzBox) {
       return createIgdClient(device, description);
     }
     const { id } = description.identity;

@@ -60,8 +60,13 @@ export function parseDescription(xml: string, url: RouterUrl): Description {
     throw new RouterError('bad_reply');
   }
   const model = label(device, 'modelName') || label(device, 'friendlyName');
-  const isFritzBox = /\bAVM\b|FRITZ!/.test(
-    `${label(device, 'manufacturer')} ${model}`,
+  const services = serviceElements(device).flatMap(element =>
+    readService(element, base),
+  );
+  // Judged by its services, since providers sell it under their own names.
+  const isFritzBox = services.some(
+    ({ name, controlUrl }) =>
+      name.startsWith('X_AVM-DE_') || controlUrl.path.startsWith('/igdupnp/'),
   );
   // A FRITZ!Box has a UDN for each protocol. All end in its MAC address.
   const mac = isFritzBox ? /-([\da-f]{12})$/.exec(udn)?.[1] : undefined;
@@ -79,9 +84,7 @@ export function parseDescription(xml: string, url: RouterUrl): Description {
       host: url.host,
       descriptionUrl: formatUrl(url),
     },
-    services: serviceElements(device).flatMap(element =>
-      readService(element, base),
-    ),
+    services,
   };
 }
 
