@@ -166,6 +166,10 @@ describe('iOS', () => {
     );
   });
 
+  test('builds bytecode without debug tables, as the size check does', () => {
+    expect(read('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   test('lists the icon font', () => {
     expect(info.UIAppFonts).toEqual(
       readdirSync(

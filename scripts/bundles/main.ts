@@ -74,8 +74,7 @@ function checkBundle(platform: Platform, folder: string) {
     '-O',
     '-w',
     '-emit-binary',
-    // Xcode, unlike Gradle, leaves the debug tables in: it builds the larger file.
-    ...(platform === 'android' ? ['-output-source-map'] : []),
+    '-output-source-map',
     `-out=${bytecode}`,
     script,
   );
