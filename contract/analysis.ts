@@ -44,6 +44,10 @@ export const analysisFactsSchema = object({
   lineKind: string().oneOf(LINE_KINDS).required(),
   sessionUptimeSeconds: number().min(0).nullable().defined(),
   signalDbm: number().nullable().defined(),
+  missingPermission: string()
+    .oneOf(['localNetwork', 'location'] as const)
+    .nullable()
+    .defined(),
   /** An outage is reported for some postcodes, and the customer's is unknown. */
   postcodeNeeded: boolean().required(),
 });

@@ -9,6 +9,7 @@ interface Props {
   onPress(): void;
   kind?: 'filled' | 'outlined' | 'plain' | 'danger';
   icon?: IconName;
+  large?: boolean;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -18,6 +19,7 @@ export function Button({
   onPress,
   kind = 'filled',
   icon,
+  large,
   busy,
   disabled,
 }: Props) {
@@ -34,7 +36,12 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, kind === 'plain' && styles.plain, surface]}
+      style={[
+        styles.button,
+        kind === 'plain' && styles.plain,
+        large && styles.large,
+        surface,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
@@ -61,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
   },
   plain: { paddingVertical: 8 },
+  large: { paddingVertical: 18 },
   label: { flexShrink: 1 },
 });

@@ -38,3 +38,6 @@ export function formatAge(moment: Moment, now: number) {
         roundingMethod: 'floor',
       });
 }
+
+export const formatCountdown = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

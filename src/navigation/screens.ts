@@ -7,7 +7,6 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { RouterScreen } from '../screens/router/RouterScreen';
 import { ContactSupportScreen } from '../screens/support/ContactSupportScreen';
-import { SupportScreen } from '../screens/support/SupportScreen';
 
 export const TABS = [
   { name: 'Home', screen: HomeScreen, label: 'home', icon: 'home-outline' },
@@ -18,7 +17,12 @@ export const TABS = [
     label: 'router',
     icon: 'router-wireless',
   },
-  { name: 'Support', screen: SupportScreen, label: 'support', icon: 'headset' },
+  {
+    name: 'Support',
+    screen: ContactSupportScreen,
+    label: 'support',
+    icon: 'headset',
+  },
   { name: 'More', screen: MoreScreen, label: 'more', icon: 'menu' },
 ] as const;
 

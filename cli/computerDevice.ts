@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { networkInterfaces } from 'node:os';
+import { systemClock } from '../src/services/clock';
+import type { Device } from '../src/services/ports';
+import type { WifiLink } from '../src/services/ports/network';
+import { sendOverNode } from './nodeHttp';
+
+/** Loopback counts as a network only when the router is on it too. */
+function ownLink(routerHost: string): WifiLink | null {
+  const usable = Object.values(networkInterfaces())
+    .flatMap(addresses => addresses ?? [])
+    .filter(({ family }) => family === 'IPv4')
+    .filter(({ internal }) => !internal || routerHost.startsWith('127.'));
+  const own =
+    usable.find(({ address }) => !address.startsWith('169.254.')) ?? usable[0];
+  return own
+    ? {
+        address: own.address,
+        subnetMask: own.netmask,
+        signalDbm: null,
+        frequencyMhz: null,
+      }
+    : null;
+}
+
+const nothing = async () => undefined;
+
+/** The computer in the phone's place. It keeps nothing and has no mobile data. */
+export const computerAsDevice = (
+  routerHost: string,
+): Omit<Device, 'system'> => ({
+  send: sendOverNode,
+  clock: systemClock,
+  randomBytes,
+  network: {
+    read: async () => ({
+      wifi: ownLink(routerHost),
+      namesResolveOverMobile: false,
+    }),
+    readWifiName: async () => null,
+    whileBoundToWifi: work => work(),
+    onChange: () => nothing,
+    browseRouters: nothing,
+  },
+  permissions: { isGranted: async () => true, request: async () => true },
+  keyValues: { readAll: async () => ({}), write: nothing, remove: nothing },
+  keychain: {
+    read: async () => null,
+    write: nothing,
+    remove: nothing,
+    removeAll: nothing,
+  },
+});

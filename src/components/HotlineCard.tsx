@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/useServices';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconCircle } from './Icon';
+import { Fill, Row } from './Layout';
+import { showToast } from './Toasts';
+
+export function HotlineCard() {
+  const { t } = useTranslation();
+  const { provider, device } = useServices();
+  const { number, hours } = provider.hotline;
+  const dial = () =>
+    device.system
+      .dial(number)
+      .catch(() => showToast(t('support.cannotDial', { number }), 'fault'));
+  return (
+    <Card>
+      <Row gap={14}>
+        <IconCircle name="headset" />
+        <Fill>
+          <AppText size="title">{t('support.hotline')}</AppText>
+          <AppText size="small" tone="secondary">
+            {hours}
+          </AppText>
+        </Fill>
+      </Row>
+      <Button
+        kind="outlined"
+        icon="phone"
+        label={t('support.call', { number })}
+        onPress={dial}
+      />
+    </Card>
+  );
+}

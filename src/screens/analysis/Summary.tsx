@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { AnalysisRun } from '../../../contract/analysis';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/Icon';
+import { Column, Fill, Row } from '../../components/Layout';
+import { OVERALL_LOOK } from '../../components/overallLook';
+import { StatusPill } from '../../components/StatusPill';
+import { useServices } from '../../hooks/useServices';
+import { headlineOf, remarksOn } from '../../services/analysis/headline';
+import { describeProblem } from '../../services/analysis/problems';
+import { NextSteps } from './NextSteps';
+import { PostcodeCard } from './PostcodeCard';
+
+interface Props {
+  run: AnalysisRun;
+  onCheckAgain(): void;
+}
+
+/** One cause, whose side it is on, and the next step. */
+export function Summary({ run, onCheckAgain }: Props) {
+  const { t } = useTranslation();
+  const { fixes } = useServices();
+  const { icon, tone } = OVERALL_LOOK[run.overall];
+  const { title, explanation } = headlineOf(run);
+  const problem = run.cause && describeProblem(run.cause, run, fixes.failed());
+  const overall = t(`analysis.overall.${run.overall}`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${overall}. ${title}`);
+  }, [overall, title]);
+
+  return (
+    <>
+      <Card>
+        <Column role="status">
+          <Row gap={14}>
+            <IconCircle name={icon} tone={tone} size={56} />
+            <Fill gap={6}>
+              <Row gap={6} style={styles.pills}>
+                <StatusPill label={overall} tone={tone} />
+                {problem && (
+                  <StatusPill
+                    label={t(`analysis.side.${problem.side}`)}
+                    tone="neutral"
+                  />
+                )}
+              </Row>
+              <AppText size="title">{title}</AppText>
+            </Fill>
+          </Row>
+          <AppText>{explanation}</AppText>
+          {remarksOn(run, problem).map(remark => (
+            <AppText key={remark} size="small" tone="secondary">
+              {remark}
+            </AppText>
+          ))}
+        </Column>
+        <NextSteps run={run} problem={problem} onCheckAgain={onCheckAgain} />
+      </Card>
+      {run.facts.postcodeNeeded && <PostcodeCard onSaved={onCheckAgain} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { flexWrap: 'wrap' } });

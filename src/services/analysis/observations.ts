@@ -1,0 +1,52 @@
+import type { AnalysisFacts } from '../../../contract/analysis';
+import type { OutageStatus } from '../../../contract/outage';
+import type { WifiLink } from '../ports/network';
+import type { LineStatus } from '../router/types';
+
+export interface Timed<T> {
+  value: T;
+  durationMs: number;
+}
+
+/** `foreign`: something answered, but not our server. */
+export type ProbeOutcome = 'echoed' | 'foreign' | 'failed' | 'timeout';
+
+export interface PhoneObservation {
+  wifi: WifiLink | null;
+  missingPermission: AnalysisFacts['missingPermission'];
+  /** The customer has said so, although no router answers there. */
+  onConfirmedHomeWifi: boolean;
+}
+
+export interface RouterObservation {
+  model: string;
+  firmware: string;
+  configurable: boolean;
+  isOther: boolean;
+}
+
+/** What the probes saw. A field is absent until its probe has ended. */
+export interface Observations {
+  postcode: string | null;
+  phone?: Timed<PhoneObservation>;
+  router?: Timed<RouterObservation | 'not_found' | 'probably_denied'>;
+  line?: Timed<LineStatus | 'unreadable'>;
+  byAddress?: Timed<ProbeOutcome>;
+  large?: Timed<ProbeOutcome>;
+  /** `not_run`: the look-up could not be kept off mobile data. */
+  byName?: Timed<ProbeOutcome | 'not_run'>;
+  status?: Timed<(OutageStatus & { at: number }) | 'unreachable'>;
+}
+
+export const foundRouter = ({ router }: Observations) =>
+  typeof router?.value === 'object' ? router.value : null;
+
+export const lineStatus = ({ line }: Observations) =>
+  typeof line?.value === 'object' ? line.value : null;
+
+export const missingPermission = ({ phone, router }: Observations) =>
+  phone?.value.missingPermission ??
+  (router?.value === 'probably_denied' ? 'localNetwork' : null);
+
+export const isSelfAssigned = ({ address }: WifiLink) =>
+  address.startsWith('169.254.');
