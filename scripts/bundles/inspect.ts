@@ -11,7 +11,10 @@ const NOT_FOR_PHONES = [
 /** Addresses that modules hold but never call. */
 const INERT: { modules: RegExp; hosts: string[] }[] = [
   // XML namespaces.
-  { modules: /./, hosts: ['www.w3.org', 'schemas.xmlsoap.org'] },
+  {
+    modules: /./,
+    hosts: ['www.w3.org', 'schemas.xmlsoap.org', 'soap-authentication.org'],
+  },
   // NetInfo's default, which src/device/network.ts switches off.
   { modules: /\/netinfo\//, hosts: ['clients3.google.com'] },
   // Links in error messages for developers.
