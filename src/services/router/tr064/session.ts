@@ -24,12 +24,19 @@ interface SavedLogin {
   drop(rejected: Credentials): Promise<void>;
 }
 
+/**
+ * An expired nonce and a wrong password get the same answer, so a refusal of
+ * a kept nonce needs a second try. Keeping it briefly makes that rare.
+ */
+const NONCE_KEPT_MS = 5000;
+
 /** Shared by all clients of one router. */
 export const createSessionState = () => ({
   oneCallAtATime: createQueue(),
   /** A change reads, writes and reads back, with no other change between. */
   oneChangeAtATime: createQueue(),
   challenge: null as Challenge | null,
+  challengedAt: 0,
   /** From the second factor. */
   token: null as string | null,
   rejected: null as Credentials | null,
@@ -91,14 +98,17 @@ export function createSession(
       const reply = await exchange(device, { ...call, service, header });
       const { unauthenticated, next } = readChallenge(reply);
       state.challenge = unauthenticated ? null : next;
+      state.challengedAt = device.clock.elapsed();
       const refused = unauthenticated && isRouterError(reply.result);
       return refused
         ? { challenge: required(next) }
         : { outputs: outputsOf(reply) };
     }
 
+    const isRecent =
+      device.clock.elapsed() - state.challengedAt < NONCE_KEPT_MS;
     // A write asks for a new challenge, which shows that the router is there.
-    const first = await send(isWrite ? null : state.challenge);
+    const first = await send(isRecent && !isWrite ? state.challenge : null);
     if (first.outputs) {
       return first.outputs;
     }
