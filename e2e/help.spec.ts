@@ -149,11 +149,13 @@ async function connectedSinceYesterdayAt(page, home, hour) {
 
 test('a drop by day is found and passed to Support', async ({ page, home }) => {
   await connectedSinceYesterdayAt(page, home, 15);
-  await expect(text(page, 'Your router reconnected once')).toBeVisible();
+  await expect(
+    text(page, 'Your router reconnected at least once'),
+  ).toBeVisible();
   await shot(page, 'help-drops');
   await tap(page, 'No, it happened by itself', /^Yes/, 'Tell Support');
   await expect(
-    text(page, /Your router reconnected once.*15:(29|30)/),
+    text(page, /Your router reconnected at least once.*15:(29|30)/),
   ).toBeVisible();
   await shot(page, 'help-to-support');
 });
@@ -189,4 +191,22 @@ test('offline neighbours lead to Support though no outage is declared', async ({
   await shot(page, 'help-neighbours');
   await tap(page, 'Tell Support');
   await expect(text(page, 'Is there a power cut in your street')).toBeVisible();
+});
+
+test('an instruction that helped leads back to a green check', async ({
+  page,
+  home,
+}) => {
+  await home.setFaults(['line_down']);
+  await checkConnection(page);
+  await tap(page, 'Show me what to do');
+  await expect(
+    page.getByRole('img', { name: /socket marked DSL/ }),
+  ).toBeVisible();
+  await shot(page, 'instruction');
+  await home.setFaults([]);
+  await tap(page, /^Yes$/);
+  await expect(text(page, 'Thank you')).toBeVisible();
+  await tap(page, 'Check again');
+  await expect(text(page, 'Your connection is working')).toBeVisible();
 });

@@ -72,7 +72,7 @@ export const unsteadyTopics = [
         { fact: 'line_drops', drawing: 'router_lights' },
       ),
       restarted: ask(
-        'Did someone restart or unplug the router at those times?',
+        'Did someone restart or unplug the router when that happened?',
         [
           ['No, it happened by itself', 'cables'],
           ['Yes, each time', 'note'],

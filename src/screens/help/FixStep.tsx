@@ -14,7 +14,12 @@ export function FixStep({
   const navigation = useNavigation();
   const [opened, setOpened] = useState(false);
   if (opened) {
-    return <DidItWork {...onward} />;
+    return (
+      <Column>
+        <DidItWork {...onward} />
+        <SkipAction {...onward} label={t('help.fix.notRun')} />
+      </Column>
+    );
   }
   return (
     <Column>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { ScrollView, SectionList, StyleSheet } from 'react-native';
 import {
   HELP_CATEGORIES,
   type HelpCategory,
@@ -67,15 +67,23 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         value={query}
         onChangeText={setQuery}
       />
-      <Choices
-        label={t('help.category')}
-        value={category}
-        onChange={setCategory}
-        options={[null, ...HELP_CATEGORIES].map(value => ({
-          value,
-          label: t(`help.categories.${value ?? 'all'}`),
-        }))}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.toEdges}
+        contentContainerStyle={styles.pills}
+      >
+        <Choices
+          label={t('help.category')}
+          value={category}
+          onChange={setCategory}
+          options={[null, ...HELP_CATEGORIES].map(value => ({
+            value,
+            label: t(`help.categories.${value ?? 'all'}`),
+          }))}
+        />
+      </ScrollView>
     </Column>
   );
 
@@ -149,6 +157,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
 const styles = StyleSheet.create({
   // A virtualised list does not count gaps when it measures its rows.
   list: { gap: 0 },
+  toEdges: { marginHorizontal: -20 },
+  pills: { paddingHorizontal: 20 },
   row: { paddingTop: 12 },
   spaced: { paddingTop: 20 },
 });
