@@ -115,6 +115,9 @@ main {
     padding-top: 10px;
     border-top: 1px solid var(--line);
   }
+  footer button {
+    flex: 1;
+  }
 }
 
 .row {
@@ -144,7 +147,7 @@ main {
   align-items: center;
   gap: 8px;
   margin: 0 -6px;
-  padding: 4px 6px;
+  padding: 3px 6px;
   border-radius: 6px;
   cursor: pointer;
 

@@ -72,7 +72,14 @@ export function addControlRoutes(app: FastifyInstance, home: Home) {
   }
 
   app.get(HOME_SOCKET_PATH, { websocket: true }, socket => {
-    const push = () => socket.send(JSON.stringify(viewOf(home)));
+    let pending: NodeJS.Immediate | undefined;
+    // One push for a burst of changes, so that the page sees no half-made state.
+    const push = () => {
+      pending ??= setImmediate(() => {
+        pending = undefined;
+        socket.send(JSON.stringify(viewOf(home)));
+      });
+    };
     socket.on('close', home.onChange(push));
     push();
   });

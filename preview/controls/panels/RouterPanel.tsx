@@ -44,7 +44,7 @@ export function RouterPanel({ home, change, act }: HomeControls) {
         >
           Press button
         </button>
-        <button onClick={() => act('factory-reset')}>Reset</button>
+        <button onClick={() => act('factory-reset')}>Factory reset</button>
       </footer>
     </Panel>
   );
