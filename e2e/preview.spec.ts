@@ -93,3 +93,14 @@ test('the host refuses other sites and bad changes', async ({
   expect(replies.map(reply => reply.status)).toEqual([403, 403, 400, 400]);
   expect(home.faults).toEqual([]);
 });
+
+test('the app can bind the simulated phone to WiFi', async ({ page, home }) => {
+  await home.setFaults(['dns_failed']);
+  await checkButton(page).click();
+  const byName = () =>
+    home.requests.filter(({ url }) => url.includes('.probe.provider.example'));
+  // Unbound, Android would have resolved the name over mobile data.
+  await expect
+    .poll(() => byName().map(({ outcome }) => outcome))
+    .toContain('timeout');
+});
