@@ -1,10 +1,21 @@
 import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
 import type { AttemptTables } from '../attempts/tables';
+import type { ContractTables } from '../contracts/tables';
 import type { FeedbackTables } from '../feedback/tables';
 import type { HelpTables } from '../help/tables';
+import type { LandlineTables } from '../landline/tables';
 import type { OutageTables } from '../outages/tables';
+import type { SignInTables } from '../signIn/tables';
 
-type Tables = AttemptTables & FeedbackTables & HelpTables & OutageTables;
+type Tables = AccountTables &
+  AttemptTables &
+  ContractTables &
+  FeedbackTables &
+  HelpTables &
+  LandlineTables &
+  OutageTables &
+  SignInTables;
 
 /**
  * The database or a transaction on it. Inside a transaction use only the

@@ -3,6 +3,9 @@ import * as attempts from './001-attempts';
 import * as outages from './002-outages';
 import * as help from './003-help';
 import * as feedback from './004-feedback';
+import * as contracts from './005-contracts';
+import * as accounts from './006-accounts';
+import * as activations from './007-activations';
 
 /** Applied in order of name. Add new steps; never change a released one. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +13,7 @@ export const migrations: Record<string, Migration> = {
   '002-outages': outages,
   '003-help': help,
   '004-feedback': feedback,
+  '005-contracts': contracts,
+  '006-accounts': accounts,
+  '007-activations': activations,
 };
