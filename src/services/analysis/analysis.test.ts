@@ -94,6 +94,7 @@ describe.each([
     'dns_failed',
     'dns_hijacked',
     'permission_denied',
+    'weak_signal',
   ])('%s is the cause', async fault => {
     const run = await analyse([fault], { phone: { platform, mobileData } });
     expect(run.cause).toBe(fault);

@@ -23,11 +23,10 @@ export const wifiRule: Rule = seen => {
   if (permission) {
     return skip('permission_denied', t(`analysis.permission.${permission}`));
   }
-  if (wifi.signalDbm !== null && rateSignal(wifi.signalDbm) === 'poor') {
-    return warn(
-      'weak_signal',
-      t('analysis.wifi.weak', { dbm: wifi.signalDbm }),
-    );
+  const dbm = wifi.signalDbm ?? seen.estimatedSignalDbm ?? null;
+  if (dbm !== null && rateSignal(dbm) === 'poor') {
+    const wording = wifi.signalDbm === null ? 'weakByEstimate' : 'weak';
+    return warn('weak_signal', t(`analysis.wifi.${wording}`, { dbm }));
   }
   return pass(t('analysis.wifi.connected'));
 };

@@ -31,6 +31,8 @@ export interface Observations {
   phone?: Timed<PhoneObservation>;
   router?: Timed<RouterObservation | 'not_found' | 'probably_denied'>;
   line?: Timed<LineStatus | 'unreadable'>;
+  /** The router's reading, asked for where the phone has none. */
+  estimatedSignalDbm?: number | null;
   byAddress?: Timed<ProbeOutcome>;
   large?: Timed<ProbeOutcome>;
   /** `not_run`: the look-up could not be kept off mobile data. */

@@ -6,6 +6,8 @@ import { fetchOutageStatus } from '../outages';
 import type { Device } from '../ports';
 import type { WifiLink } from '../ports/network';
 import type { RouterAccess } from '../router/access';
+import type { RouterClient } from '../router/types';
+import { estimateDbm } from '../signal';
 import type { HomeWifi } from './homeWifi';
 import { isSelfAssigned, type Observations, type Timed } from './observations';
 import { probeServer } from './probeServer';
@@ -21,6 +23,9 @@ export interface ObserverParts {
   permissions: Pick<AppPermissions, 'findMissing'>;
   homeWifi: Pick<HomeWifi, 'matches'>;
 }
+
+/** How long the signal estimate may lag behind the line status. */
+const ESTIMATE_GRACE_MS = 500;
 
 type Probed = Required<Omit<Observations, 'postcode'>>;
 
@@ -51,6 +56,12 @@ export async function observe(
     report({ status });
   }
 
+  const estimateSignal = (client: RouterClient) =>
+    client.getPhoneSignal(signal).then(
+      percent => (percent === null ? null : estimateDbm(percent)),
+      () => null,
+    );
+
   async function observeRouter(wifi: WifiLink) {
     const discovery = await timed(() => router.discover(wifi, signal));
     const { client, isOther, probablyDenied } = discovery.value;
@@ -64,6 +75,7 @@ export async function observe(
     const line = timed(() =>
       client.getLineStatus(signal).catch(() => 'unreadable' as const),
     );
+    const estimate = wifi.signalDbm === null ? estimateSignal(client) : null;
     const { model, firmware } = client.identity;
     const value = {
       model,
@@ -72,7 +84,13 @@ export async function observe(
       isOther,
     };
     report({ router: { ...discovery, value } });
-    report({ line: await line });
+    const lineSeen = await line;
+    const estimatedSignalDbm = await (estimate &&
+      Promise.race([
+        estimate,
+        clock.sleep(ESTIMATE_GRACE_MS, signal).then(() => null),
+      ]));
+    report({ line: lineSeen, estimatedSignalDbm });
   }
 
   async function observeName(overMobile: boolean, status: Promise<void>) {

@@ -20,6 +20,7 @@ export const createIgdClient = (
       { tr064: null, igd: async () => description },
       signal,
     ),
+  getPhoneSignal: async () => null,
   getInfo: unsupported,
   reconnect: unsupported,
   restart: unsupported,

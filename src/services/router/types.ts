@@ -103,6 +103,8 @@ export interface RouterClient {
 
   /** Needs no password, and takes one round trip. */
   getLineStatus(signal?: AbortSignal): Promise<LineStatus>;
+  /** The caller's signal in percent, if told without a password. One round trip. */
+  getPhoneSignal(signal?: AbortSignal): Promise<number | null>;
 
   getInfo(): Promise<RouterInfo>;
   reconnect(): Promise<void>;

@@ -41,6 +41,11 @@ const settingsOf = (info: Outputs) => ({
   },
 });
 
+function signalPercentOf(station: Outputs) {
+  const percent = toInteger(station['X_AVM-DE_SignalStrength']) ?? 0;
+  return percent > 0 && percent <= 100 ? percent : null;
+}
+
 function fitsLimits(ssid: string, limits: SsidLimits) {
   const characters = Array.from(ssid);
   return (
@@ -160,14 +165,23 @@ export function createWifi(session: Session) {
     return service && station ? { service, station } : null;
   }
 
+  const findCaller = (signal?: AbortSignal) =>
+    findStation(service =>
+      callWithoutLogin(session.device, {
+        service,
+        action: 'X_AVM-DE_GetWLANConnectionInfo',
+        signal,
+      }),
+    );
+
+  async function getPhoneSignal(signal?: AbortSignal) {
+    const found = await findCaller(signal);
+    return found && signalPercentOf(found.station);
+  }
+
   async function getPhoneLink(phoneAddress: string) {
     const found =
-      (await findStation(service =>
-        callWithoutLogin(session.device, {
-          service,
-          action: 'X_AVM-DE_GetWLANConnectionInfo',
-        }),
-      )) ??
+      (await findCaller()) ??
       (await findStation(service =>
         session.read(service, 'X_AVM-DE_GetSpecificAssociatedDeviceInfoByIp', {
           AssociatedDeviceIPAddress: phoneAddress,
@@ -177,13 +191,12 @@ export function createWifi(session: Session) {
       return null;
     }
     const { service, station } = found;
-    const percent = toInteger(station['X_AVM-DE_SignalStrength']) ?? 0;
     return {
       instance: service.number,
       band: bandOf(
         station.Channel ? station : await session.read(service, 'GetInfo'),
       ),
-      signalPercent: percent > 0 && percent <= 100 ? percent : null,
+      signalPercent: signalPercentOf(station),
     };
   }
 
@@ -191,6 +204,7 @@ export function createWifi(session: Session) {
     getWifiNetworks,
     getWifiPassword,
     getPhoneLink,
+    getPhoneSignal,
 
     setWifi: (instance: number, change: WifiChange) =>
       session.state.oneChangeAtATime(async () => {
