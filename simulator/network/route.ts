@@ -13,6 +13,8 @@ import {
   wifiCarriesPackets,
 } from './situation';
 
+const MINIUPNPD_PORT = 5000;
+
 export type Carrier = 'wifi' | 'mobile';
 
 export interface Delivery {
@@ -69,7 +71,9 @@ function routeLocally(
     return 'silent';
   }
   const secure = url.protocol === 'https:';
-  const open = secure ? [ROUTER_TLS_PORT, routerTlsPort] : [ROUTER_PORT];
+  const plainPort =
+    situation.router.kind === 'igd_only' ? MINIUPNPD_PORT : ROUTER_PORT;
+  const open = secure ? [ROUTER_TLS_PORT, routerTlsPort] : [plainPort];
   if (!open.includes(Number(url.port))) {
     return 'refused';
   }
