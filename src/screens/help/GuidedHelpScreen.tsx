@@ -79,7 +79,7 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
         <Button
           kind="outlined"
           label={t('help.letAppCheck')}
-          onPress={() => navigation.navigate('Analysis')}
+          onPress={() => navigation.navigate('Analysis', undefined, { pop: true })}
         />
       )}
       {node.kind === 'fix' && node.fixId && otherwise && (
