@@ -1,12 +1,16 @@
 import { PROBE_PATH } from '../contract/probe';
+import { accountRoutes } from './accounts/routes';
 import type { Context } from './context';
+import { contractRoutes } from './contracts/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { healthRoutes } from './health/routes';
 import { helpRoutes } from './help/routes';
 import { type App, createApp } from './http/createApp';
+import { landlineRoutes } from './landline/routes';
 import { outageRoutes } from './outages/routes';
 import { createStatusBoard } from './outages/statusBoard';
 import { answerProbe } from './probe/route';
+import { signInRoutes } from './signIn/routes';
 
 /** The whole API, not yet listening. */
 export async function buildApp(context: Context): Promise<App> {
@@ -19,6 +23,10 @@ export async function buildApp(context: Context): Promise<App> {
   healthRoutes(app, context);
   outageRoutes(app, context, statusBoard);
   feedbackRoutes(app, context);
+  signInRoutes(app, context);
+  accountRoutes(app, context);
+  contractRoutes(app, context);
+  landlineRoutes(app, context);
   await helpRoutes(app, context);
   return app;
 }

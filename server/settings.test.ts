@@ -32,6 +32,8 @@ test.each([
   ['PUBLIC_URL', 'help.example'],
   ['DATABASE_URL', 'mysql://user:hunter2@127.0.0.1/db'],
   ['SMTP_URL', 'smtp://user:hunter2@['],
+  ['MAIL_FROM', 'nobody'],
+  ['MAIL_FROM', 'a@example.com\nBcc: b@example.com'],
   ['DESK_TOKEN', 'hunter2'],
   ['SECRET_KEY', 'z'.repeat(64)],
   ['TRUST_PROXY', 'true'],

@@ -9,6 +9,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   smtpUrl?: string;
+  mailFrom?: string;
   deskToken: string;
   /** 64 hex digits. */
   secretKey: string;
@@ -56,6 +57,10 @@ const rules = {
   PUBLIC_URL: urlOf('https', 'http'),
   DATABASE_URL: urlOf('postgres', 'postgresql'),
   SMTP_URL: urlOf('smtp', 'smtps'),
+  MAIL_FROM: matching(
+    /^([^\s<>@]+@[^\s<>@]+|[^\r\n<>]*<[^\s<>@]+@[^\s<>@]+>)$/,
+    'an address, alone or as Name <help@example.com>',
+  ),
   DESK_TOKEN: matching(
     /^[!-~]{16,512}$/,
     '16 to 512 ASCII characters without spaces (openssl rand -hex 32)',
@@ -97,6 +102,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     dataDir: env.DATA_DIR || 'data',
     databaseUrl: optional('DATABASE_URL'),
     smtpUrl: optional('SMTP_URL'),
+    mailFrom: optional('MAIL_FROM'),
     deskToken: required('DESK_TOKEN'),
     secretKey: required('SECRET_KEY'),
     trustProxy: proxies ? splitList(proxies) : undefined,

@@ -45,10 +45,10 @@ test('refused attempts do not prolong the wait', async () => {
   expect(await allowedOf(5, 'waiting')).toBe(2);
 });
 
-test('reset forgets the attempts', async () => {
-  await allowedOf(3, 'right');
-  await limiter.reset(limit, 'right');
-  expect(await allowedOf(5, 'right')).toBe(3);
+test('giving back frees one attempt, however many were refused', async () => {
+  await allowedOf(6, 'back');
+  await limiter.giveBack(limit, 'back');
+  expect(await allowedOf(5, 'back')).toBe(1);
 });
 
 test('keeps no key readable, and no row past its window', async () => {

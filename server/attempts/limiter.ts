@@ -17,12 +17,42 @@ export interface Limit {
   windowMs: number;
 }
 
-/** Call it outside transactions: a rollback must not undo the count. */
 export interface Limiter {
-  /** Counts one attempt, and throws a 429 refusal past the limit. */
+  /**
+   * Counts one attempt, and throws `TooManyAttempts` past the limit. Call it
+   * outside transactions: a rollback must not undo the count.
+   */
   take(limit: Limit, key: string): Promise<void>;
-  /** Forgets the attempts, as after a right answer. */
-  reset(limit: Limit, key: string): Promise<void>;
+  /** Undoes one `take`, when the attempt failed through our own fault. */
+  giveBack(limit: Limit, key: string): Promise<void>;
+  /**
+   * Counts only wrong guesses, and once they are used up throws for a right one
+   * too. Call it within the key's `takeTurns`, and let that commit.
+   */
+  guess(turn: Db, limit: Limit, key: string, isRight: boolean): Promise<void>;
+}
+
+export class TooManyAttempts extends Refused {
+  readonly waitSeconds: number;
+
+  constructor(waitMs: number) {
+    const waitSeconds = Math.ceil(waitMs / 1000);
+    const message = `Too many attempts. Please try again in ${describeWait(waitMs)}.`;
+    super(
+      429,
+      { code: 'too_many_attempts', message },
+      { 'Retry-After': String(waitSeconds) },
+    );
+    this.waitSeconds = waitSeconds;
+  }
+}
+
+function describeWait(waitMs: number) {
+  const minutes = Math.ceil(waitMs / 60_000);
+  if (minutes > 90) {
+    return `${Math.ceil(minutes / 60)} hours`;
+  }
+  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
 }
 
 export function createLimiter(
@@ -42,48 +72,56 @@ export function createLimiter(
     }
   }
 
+  function countAttempt(on: Db, limit: Limit, key: string, now: Date) {
+    const expired = sql`attempts.resets_at <= ${now}`;
+    return on
+      .insertInto('attempts')
+      .values({
+        key: storedKey(limit, key),
+        count: 1,
+        resetsAt: new Date(now.getTime() + limit.windowMs),
+      })
+      .onConflict(conflict =>
+        conflict.column('key').doUpdateSet({
+          count: sql`case when ${expired} then 1 else attempts.count + 1 end`,
+          resetsAt: sql`case when ${expired} then excluded.resets_at else attempts.resets_at end`,
+        }),
+      )
+      .returning(['count', 'resetsAt'])
+      .executeTakeFirstOrThrow();
+  }
+
   return {
     async take(limit, key) {
       const now = new Date(clock.now());
       await sweep(now);
-      const expired = sql`attempts.resets_at <= ${now}`;
-      const { count, resetsAt } = await db
-        .insertInto('attempts')
-        .values({
-          key: storedKey(limit, key),
-          count: 1,
-          resetsAt: new Date(now.getTime() + limit.windowMs),
-        })
-        .onConflict(conflict =>
-          conflict.column('key').doUpdateSet({
-            count: sql`case when ${expired} then 1 else attempts.count + 1 end`,
-            resetsAt: sql`case when ${expired} then excluded.resets_at else attempts.resets_at end`,
-          }),
-        )
-        .returning(['count', 'resetsAt'])
-        .executeTakeFirstOrThrow();
+      const { count, resetsAt } = await countAttempt(db, limit, key, now);
       if (count > limit.attempts) {
-        throw tooManyAttempts(resetsAt.getTime() - now.getTime());
+        throw new TooManyAttempts(resetsAt.getTime() - now.getTime());
       }
     },
-    async reset(limit, key) {
+    async giveBack(limit, key) {
       await db
-        .deleteFrom('attempts')
+        .updateTable('attempts')
+        .set({ count: sql`greatest(least(count, ${limit.attempts}) - 1, 0)` })
         .where('key', '=', storedKey(limit, key))
         .execute();
     },
-  };
-}
-
-function tooManyAttempts(waitMs: number) {
-  const minutes = Math.ceil(waitMs / 60_000);
-  const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return new Refused(
-    429,
-    {
-      code: 'too_many_attempts',
-      message: `Too many attempts. Please try again in ${wait}.`,
+    async guess(turn, limit, key, isRight) {
+      const now = new Date(clock.now());
+      const usedUp = await turn
+        .selectFrom('attempts')
+        .select('resetsAt')
+        .where('key', '=', storedKey(limit, key))
+        .where('count', '>=', limit.attempts)
+        .where('resetsAt', '>', now)
+        .executeTakeFirst();
+      if (usedUp) {
+        throw new TooManyAttempts(usedUp.resetsAt.getTime() - now.getTime());
+      }
+      if (!isRight) {
+        await countAttempt(turn, limit, key, now);
+      }
     },
-    { 'Retry-After': String(Math.ceil(waitMs / 1000)) },
-  );
+  };
 }

@@ -1,6 +1,10 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
+import {
+  findSession,
+  type Session,
+  type SessionContext,
+} from '../signIn/sessions';
 import { Refused } from './refusals';
 
 type Access = 'public' | 'desk' | 'customer';
@@ -10,19 +14,23 @@ declare module 'fastify' {
     /** A route that does not say is for signed-in customers only. */
     access?: Access;
   }
+  interface FastifyRequest {
+    /** Set on customers' routes only. */
+    session: Session;
+  }
 }
 
 const digest = (text: string) => createHash('sha256').update(text).digest();
 
-const bearerToken = (request: FastifyRequest) =>
+export const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 const unauthorized = (code: string, message: string) =>
   new Refused(401, { code, message }, { 'WWW-Authenticate': 'Bearer' });
 
 /** Runs before the body is read, so a stranger's upload costs nothing. */
-export function accessGuard({ settings }: Pick<Context, 'settings'>) {
-  const deskDigest = digest(settings.deskToken);
+export function accessGuard(context: SessionContext) {
+  const deskDigest = digest(context.settings.deskToken);
   const guards: Record<Access, (request: FastifyRequest) => unknown> = {
     public() {},
     desk(request) {
@@ -30,8 +38,13 @@ export function accessGuard({ settings }: Pick<Context, 'settings'>) {
         throw unauthorized('desk_token_required', 'Send the desk token.');
       }
     },
-    customer() {
-      throw unauthorized('sign_in_required', 'Please sign in first.');
+    async customer(request) {
+      const token = bearerToken(request);
+      const session = token && (await findSession(context, token));
+      if (!session) {
+        throw unauthorized('sign_in_required', 'Please sign in first.');
+      }
+      request.session = session;
     },
   };
   return async (request: FastifyRequest) => {

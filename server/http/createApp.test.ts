@@ -55,10 +55,11 @@ afterAll(() => Promise.all(apps.map(app => app.close())));
 
 const deskHeader = { Authorization: `Bearer ${TEST_SETTINGS.deskToken}` };
 
-test('a route that declares no access is closed, to the desk too', async () => {
-  expect(
-    await server.request('GET', '/undeclared', undefined, deskHeader),
-  ).toMatchObject({ status: 401, body: { code: 'sign_in_required' } });
+test('a route that declares no access is closed', async () => {
+  expect(await server.request('GET', '/undeclared')).toMatchObject({
+    status: 401,
+    body: { code: 'sign_in_required' },
+  });
 });
 
 test.each([

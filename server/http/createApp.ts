@@ -19,7 +19,7 @@ import { checkInput, declaredPart } from './schemas';
 const BODY_LIMIT = 65_536;
 
 export type App = ReturnType<typeof createFastify>;
-type AppContext = Pick<Context, 'settings' | 'log'>;
+type AppContext = Pick<Context, 'settings' | 'log' | 'db' | 'clock'>;
 
 /** Fastify with the rules that hold for every route, and no route yet. */
 export async function createApp(
@@ -58,6 +58,7 @@ export async function createApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
   });
+  app.decorateRequest('session');
   app.addHook('onRequest', accessGuard(context));
   app.addHook('onResponse', async (request, reply) => {
     // The route's pattern and never the URL, which holds what the caller typed.

@@ -1,7 +1,9 @@
+import { startMailbox } from '../../simulator/mailbox';
 import type { Clock } from '../clock';
 import type { Settings } from '../settings';
 import { startServer } from '../start';
 import { jsonClient } from './client';
+import { customerHelpers } from './customers';
 import { createTestStorage } from './storage';
 
 export const TEST_SETTINGS = {
@@ -25,10 +27,12 @@ export async function startTestServer({
     overrides.dataDir || overrides.databaseUrl
       ? undefined
       : await createTestStorage();
+  const mailbox = await startMailbox();
   const settings: Settings = {
     ...TEST_SETTINGS,
     dataDir: storage?.dataDir ?? '',
     databaseUrl: storage?.databaseUrl,
+    smtpUrl: mailbox.url,
     ...overrides,
   };
   const logs: string[] = [];
@@ -37,10 +41,14 @@ export async function startTestServer({
     logTo: { write: (line: string) => logs.push(line) },
   };
   let server = await startServer(settings, surroundings).catch(async error => {
+    await mailbox.close();
     await storage?.remove();
     throw error;
   });
   const { url } = server;
+  const desk = jsonClient(url, {
+    Authorization: `Bearer ${settings.deskToken}`,
+  });
   let removing: Promise<void> | undefined;
 
   return {
@@ -48,7 +56,9 @@ export async function startTestServer({
     settings,
     logs,
     request: jsonClient(url),
-    desk: jsonClient(url, { Authorization: `Bearer ${settings.deskToken}` }),
+    desk,
+    mailbox,
+    ...customerHelpers(url, desk, mailbox),
     /** Stops and starts again, on the same port and data. */
     async restart() {
       await server.close();
@@ -57,6 +67,7 @@ export async function startTestServer({
     },
     async close() {
       await server.close();
+      await mailbox.close();
       await (removing ??= storage?.remove());
     },
   };
