@@ -130,8 +130,11 @@ export interface RouterClient {
   /** Writes only what differs. Takes +49, 0049 or 49, and 030 or 30. */
   setDiallingCodes(codes: Partial<DiallingCodes>): Promise<void>;
 
-  /** After `confirmation_needed`. Once confirmed, repeat the write. */
-  startConfirmation(): Promise<Confirmation>;
+  /**
+   * After `confirmation_needed`. Once confirmed, repeat the write. `leftOpen`
+   * first ends a request whose token was lost when the app was killed.
+   */
+  startConfirmation(leftOpen?: boolean): Promise<Confirmation>;
   getConfirmationState(): Promise<ConfirmationState>;
   stopConfirmation(): Promise<void>;
 }

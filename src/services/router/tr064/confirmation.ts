@@ -30,8 +30,8 @@ export function createConfirmation(session: Session) {
   const call = async (action: string, inputs?: Inputs) =>
     session.callWithToken(session.service('X_AVM-DE_Auth'), action, inputs);
 
-  async function stopConfirmation() {
-    if (state.token) {
+  async function stop(evenWithoutToken: boolean) {
+    if (state.token || evenWithoutToken) {
       // A router that has forgotten the token refuses; that ends it as well.
       await call('SetConfig', { Action: 'stop' }).catch(
         nullOn('refused', 'confirmation_needed', 'confirmation_busy'),
@@ -40,9 +40,9 @@ export function createConfirmation(session: Session) {
     }
   }
 
-  async function startConfirmation(): Promise<Confirmation> {
+  async function startConfirmation(leftOpen = false): Promise<Confirmation> {
     // Our own earlier request would keep the router busy.
-    await stopConfirmation();
+    await stop(leftOpen);
     const reply = await call('SetConfig', { Action: 'start' });
     const current = stateOf(reply);
     const methods = reply.Methods?.split(',').map(one => one.trim()) ?? [];
@@ -57,7 +57,7 @@ export function createConfirmation(session: Session) {
 
   return {
     startConfirmation,
-    stopConfirmation,
+    stopConfirmation: () => stop(false),
     getConfirmationState: async () =>
       state.token ? stateOf(await call('GetState')) : 'ended',
   };

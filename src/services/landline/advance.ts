@@ -1,0 +1,120 @@
+import type { Landline as ProviderLandline } from '../../../contract/landline';
+import { ApiError } from '../api/api';
+import type { RouterClient } from '../router/types';
+import { configure } from './configure';
+import {
+  askForPassword,
+  findRouter,
+  isLineDown,
+  listAccounts,
+  type Listing,
+  serialFor,
+} from './look';
+import { activate, fetchLandline, noteAnswer } from './provider';
+import { isBlind } from './record';
+import { accountStage, type Consent, Halt, type Run } from './run';
+import type { Stage } from './types';
+import { closingStage, portingOf } from './view';
+
+interface Home {
+  client: RouterClient | null;
+  listing: Listing | null;
+  serial: string;
+}
+
+async function lookAtHome(run: Run): Promise<Home> {
+  const client = await findRouter(run);
+  if (!client && !isBlind(run.record())) {
+    const byHand = !run.record().line || !run.router.saved.get();
+    throw new Halt({ name: 'router_unreachable', byHand });
+  }
+  const listing = await listAccounts(run, client);
+  const serial = serialFor(client, run.record());
+  if (!listing && !(isBlind(run.record()) && serial)) {
+    const lacksPhone = client?.configurable && !client.hasTelephony;
+    throw new Halt({
+      name: 'router_unsuitable',
+      reason: lacksPhone ? 'no_telephony' : 'not_configurable',
+      serialNeeded: !client?.identity.serial,
+    });
+  }
+  return { client, listing, serial };
+}
+
+async function sendCode(run: Run, { client, listing, serial }: Home) {
+  const { byHand, refusal } = run.record();
+  if (listing?.freeSlots.length === 0 && !byHand) {
+    throw new Halt({ name: 'no_free_slot', missing: 1 });
+  }
+  if (await isLineDown(run, client)) {
+    throw new Halt({ name: 'line_down' });
+  }
+  const activationCode = await run.secrets.readCode();
+  if (!activationCode) {
+    throw new Halt({ name: 'code', refusal });
+  }
+  return activate(run, { activationCode, routerSerial: serial });
+}
+
+/** Null when the provider is silent; what it said last then stands. */
+async function askProvider(run: Run, home: Home, consent?: Consent) {
+  let answer: ProviderLandline | null = null;
+  try {
+    answer = await fetchLandline(run.account.call, run.signal);
+    await noteAnswer(run, answer);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.retryable)) {
+      throw error;
+    }
+  }
+  const { line } = run.record();
+  if (!line) {
+    return sendCode(run, home);
+  }
+  const routerSerial = home.serial;
+  if (line.serial !== routerSerial) {
+    if (!consent?.move || consent.serial !== routerSerial) {
+      throw new Halt({ name: 'on_other_router' });
+    }
+    await run.save({ moveTo: routerSerial });
+    return activate(run, { routerSerial, moveToThisRouter: true });
+  }
+  return portingOf(line)?.due ? activate(run, { routerSerial }) : answer;
+}
+
+/**
+ * Goes as far as it can without the customer. Every run starts from what the
+ * provider and the router say now, so it may be cut off at any point.
+ */
+export async function advance(
+  run: Run,
+  onRouter: (serial: string) => void,
+  consent?: Consent,
+): Promise<Stage> {
+  const notReady = accountStage(run.account.current.get());
+  if (notReady) {
+    return notReady;
+  }
+  const home = await lookAtHome(run);
+  const { client, listing, serial } = home;
+  onRouter(serial);
+  const answer = await askProvider(run, home, consent);
+  const { line, byHand, entered } = run.record();
+  if (line?.serial !== serial) {
+    return { name: 'on_other_router' };
+  }
+  const porting = portingOf(line);
+  if (porting) {
+    const { startsOn, overdue } = porting;
+    return { name: 'porting', startsOn, overdue };
+  }
+  if (client && listing) {
+    const replace = (consent?.serial === serial && consent.replace) || [];
+    const job = { client, line, settings: answer?.settings ?? [], replace };
+    return configure(run, job).catch(askForPassword(client));
+  }
+  run.saw('unreadable');
+  return entered
+    ? closingStage(run.record(), 'you')
+    : { name: 'by_hand', reason: byHand ?? 'not_configurable' };
+}

@@ -1,0 +1,88 @@
+import { normalizeSerial } from '../../../contract/landline';
+import { isRouterError, nullOn } from '../router/errors';
+import type { RouterClient } from '../router/types';
+import { findNumbers, type FoundNumber } from './numbers';
+import { isBlind, type LandlineRecord, type Line } from './record';
+import { Halt, type Run } from './run';
+
+export type Listing = Awaited<ReturnType<RouterClient['getPhoneAccounts']>>;
+
+export interface Survey {
+  numbers: FoundNumber[];
+  freeSlots: number[];
+}
+
+export const findRouter = ({ router, signal }: Run) =>
+  router.find(signal).catch(nullOn('unreachable'));
+
+/**
+ * The router's own, where it has one. The label's stays in use for a line
+ * that was activated with it and is still set up by hand.
+ */
+export function serialFor(client: RouterClient | null, record: LandlineRecord) {
+  const { line, labelSerial, byHand } = record;
+  const own = normalizeSerial(client?.identity.serial ?? '');
+  if (own) {
+    return byHand && line?.serial === labelSerial ? labelSerial : own;
+  }
+  return labelSerial || (line?.serial ?? '');
+}
+
+export const askForPassword = (client: RouterClient) => (error: unknown) => {
+  throw isRouterError(error, 'password_needed', 'user_needed')
+    ? new Halt({ name: 'router_password', client })
+    : error;
+};
+
+/** Null for a router that does not show its phone accounts to the app. */
+export async function listAccounts(run: Run, client: RouterClient | null) {
+  if (!client?.configurable || !client.hasTelephony) {
+    return null;
+  }
+  const listing = await client
+    .getPhoneAccounts()
+    .catch(askForPassword(client))
+    .catch(error => {
+      // A router that could be read before does not become one to take on trust.
+      const { wasHeld } = run.record();
+      if (wasHeld && !isBlind(run.record())) {
+        throw error;
+      }
+      return nullOn('unsupported', 'refused')(error);
+    });
+  if (listing && isBlind(run.record())) {
+    run.saw(null);
+    await run.save({ byHand: 'chosen' });
+  }
+  return listing;
+}
+
+/** Compares the router's accounts with the contract's, and shows the result. */
+export async function survey(
+  run: Run,
+  client: RouterClient,
+  line: Line,
+  { accounts, freeSlots }: Listing,
+): Promise<Survey> {
+  const hasOtherSpellings = accounts.some(
+    held => !line.accounts.some(({ number }) => number === held.number),
+  );
+  const own =
+    hasOtherSpellings && !(line.countryCode && line.areaCode)
+      ? await client.getDiallingCodes().catch(nullOn('unsupported'))
+      : null;
+  const numbers = findNumbers(line.accounts, accounts, {
+    countryCode: line.countryCode || (own?.countryCode ?? ''),
+    areaCode: line.areaCode || (own?.areaCode ?? ''),
+  });
+  run.saw(numbers.map(({ number, state }) => ({ number, state })));
+  return { numbers, freeSlots };
+}
+
+/** False where the router does not say. */
+export async function isLineDown(run: Run, client: RouterClient | null) {
+  const status = await client?.getLineStatus(run.signal).catch(nullOn());
+  return status
+    ? status.link !== 'up' || !['connected', 'unknown'].includes(status.session)
+    : false;
+}

@@ -1,0 +1,82 @@
+import { ApiError } from '../api/api';
+import { findRouter, listAccounts, serialFor, survey } from './look';
+import { allIn, inState } from './numbers';
+import { fetchLandline, noteAnswer } from './provider';
+import { GUEST, isBlind, type Line } from './record';
+import { Halt, type Run } from './run';
+import { explainSilence } from './silence';
+import type { LandlineReading } from './types';
+
+const RECENT_ANALYSIS_MS = 60_000;
+
+type WithoutNumbers<T> = T extends unknown ? Omit<T, 'numbers'> : never;
+export type Verdict = WithoutNumbers<LandlineReading>;
+
+export async function refreshFromProvider(run: Run) {
+  if (run.record().owner === GUEST) {
+    return;
+  }
+  try {
+    const answer = await fetchLandline(run.account.call, run.signal);
+    // An account without a landline leaves no trace on the phone.
+    if (answer.status !== 'none' || run.record().line) {
+      await noteAnswer(run, answer);
+    }
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+  }
+}
+
+function recentAnalysis({ analysis, device }: Run) {
+  const [latest] = analysis.history.get();
+  const age = device.clock.now() - Date.parse(latest?.startedAt ?? '');
+  return age < RECENT_ANALYSIS_MS ? latest : null;
+}
+
+async function askRouter(run: Run, line: Line): Promise<Verdict> {
+  const client = await findRouter(run);
+  if (serialFor(client, run.record()) !== line.serial) {
+    run.saw(null);
+    return { state: 'unreadable', reason: 'other_router' };
+  }
+  const listing = await listAccounts(run, client);
+  const { test, started, wasHeld } = run.record();
+  const onTrust = test === 'passed' ? 'confirmed_by_you' : 'unfinished';
+  if (!client || !listing) {
+    const blind = isBlind(run.record());
+    run.saw(blind ? 'unreadable' : null);
+    return blind
+      ? { state: onTrust }
+      : { state: 'unreadable', reason: 'router_unreachable' };
+  }
+  const { numbers } = await survey(run, client, line, listing);
+  if (inState(numbers, 'missing', 'other_settings').length > 0) {
+    return { state: started && !wasHeld ? 'unfinished' : 'settings_lost' };
+  }
+  if (inState(numbers, 'not_registered').length > 0) {
+    const silence = await explainSilence(run, client, recentAnalysis(run));
+    return { state: 'not_registered', cause: 'unexplained', ...silence };
+  }
+  return { state: allIn(numbers, 'registered') ? 'registered' : onTrust };
+}
+
+/** Only reads. A router that cannot be asked withdraws its earlier word. */
+export async function readLandline(run: Run): Promise<Verdict> {
+  const { line, codeSent } = run.record();
+  if (!line || line.porting) {
+    return { state: line || codeSent ? 'unfinished' : 'none' };
+  }
+  try {
+    return await askRouter(run, line);
+  } catch (error) {
+    run.saw(null);
+    const locked =
+      error instanceof Halt && error.stage.name === 'router_password';
+    return {
+      state: 'unreadable',
+      reason: locked ? 'router_password' : 'router_unreachable',
+    };
+  }
+}
