@@ -24,6 +24,13 @@ const commands = new Map<string, Command>([
       load: () => import('./check'),
     },
   ],
+  [
+    'import',
+    {
+      summary: 'Load contracts from a CSV file into the running server',
+      load: () => import('./import'),
+    },
+  ],
 ]);
 
 const USAGE = [
