@@ -118,6 +118,30 @@ test('a check started from a question answers it, and a fix leads on', async ({
   await expect(text(page, /Restart the router.*Not tried/)).toBeVisible();
 });
 
+test('a fix that has just failed is not offered again', async ({
+  page,
+  home,
+}) => {
+  await home.setFaults(['large_transfers_stall']);
+  await checkConnection(page);
+  await tap(page, 'Fix automatically', 'Reconnect now');
+  await page
+    .getByLabel('Router password', { exact: true })
+    .fill(home.router.state.login.password);
+  await tap(page, 'Continue');
+  await expect(text(page, 'That did not help.')).toBeVisible();
+
+  await home.setFaults(['no_session']);
+  await page.reload();
+  await checkConnection(page);
+  await openTopic(page, 'No internet at all');
+  await expect(text(page, 'has already been tried')).toBeVisible();
+  await expect(button(page, 'Reconnect the router')).toBeHidden();
+  await shot(page, 'help-fix-failed');
+  await tap(page, 'Continue', 'Skip this step', 'Tell Support');
+  await expect(text(page, /Reconnect the router.*Tried earlier/)).toBeVisible();
+});
+
 test('a missing band is found and switched back on', async ({ page, home }) => {
   await home.setFaults(['band_off']);
   const { wifi, login } = home.router.state;

@@ -17,6 +17,8 @@ export const DRAWING_NAMES = [
   'power_plug',
   'phone_socket',
   'router_place',
+  'router_button',
+  'contract_letter',
 ] as const;
 export type DrawingName = (typeof DRAWING_NAMES)[number];
 
@@ -25,6 +27,7 @@ export const HELP_LINKS = [
   'OptimizeWifi',
   'ShareWifi',
   'SetupWizard',
+  'Landline',
   'ContactSupport',
 ] as const;
 export type HelpLink = (typeof HELP_LINKS)[number];

@@ -13,6 +13,7 @@ import {
   returnTo,
 } from '../services/help/guide';
 import { recentRun } from '../services/help/evidence';
+import { useLandlineReading } from './useLandlineReading';
 import { useObserved } from './useObserved';
 import { useServices } from './useServices';
 
@@ -22,7 +23,9 @@ export function useGuidedHelp(content: HelpContent, topic: HelpTopic) {
     device: { clock },
   } = useServices();
   const runs = useObserved(analysis.history);
-  const evidence = () => ({ runs, now: clock.now() });
+  const landlineQuery = useLandlineReading(topic.category === 'phone');
+  const landline = landlineQuery.reading;
+  const evidence = () => ({ runs, landline, now: clock.now() });
   const [guide] = useState(() => createGuide(content.nodes));
   const [walk, setWalk] = useState(() =>
     guide.start(topic.startId, evidence()),
@@ -30,17 +33,23 @@ export function useGuidedHelp(content: HelpContent, topic: HelpTopic) {
 
   // A check made from the open question may answer it.
   useEffect(() => {
-    setWalk(current => guide.skipKnown(current, { runs, now: clock.now() }));
-  }, [clock, guide, runs]);
+    setWalk(current =>
+      guide.skipKnown(current, { runs, landline, now: clock.now() }),
+    );
+  }, [clock, guide, landline, runs]);
 
   const previous = lastOwnStep(walk);
   const reopen = (step: AnsweredStep) => setWalk(returnTo(walk, step));
   return {
     node: walk.node,
     skipped: justSkipped(walk),
+    landlineQuery,
     notes: notesForSupport(walk),
     checkMayAnswer:
-      walk.node.fact !== undefined && !walk.revisited && !recentRun(evidence()),
+      walk.node.fact !== undefined &&
+      walk.node.fact !== 'landline_set_up' &&
+      !walk.revisited &&
+      !recentRun(evidence()),
     answer: (answer: HelpAnswer) =>
       setWalk(guide.answer(walk, answer, evidence())),
     reopen,

@@ -35,11 +35,14 @@ export const phoneInstructions = [
     'Activate your landline',
     `A new or reset router needs your phone settings before it can make calls. ${EMERGENCY}`,
     [
-      'Find the activation code in your contract letter. It has 12 letters and digits.',
-      'Join your home WiFi, open the setup wizard on the Home screen and follow it to the landline step.',
+      [
+        'Find the activation code in your contract letter. It has 12 letters and digits.',
+        'contract_letter',
+      ],
+      'Join your home WiFi, tap the button below and sign in. If your landline has worked before, the app restores its settings without the letter.',
       'If your number is moving over from another provider, keep your old phone connected until the date in the letter.',
     ],
-    'SetupWizard',
+    'Landline',
   ),
   instruction(
     'make_phone_ring',

@@ -30,10 +30,14 @@ export const phoneTopics = [
         ],
         { fact: 'internet_works' },
       ),
-      before: ask('Has the landline been activated on this router?', [
-        ['Yes', 'kind'],
-        ['No, or the router is new or was reset', 'activate'],
-      ]),
+      before: ask(
+        'Has the landline been activated on this router?',
+        [
+          ['Yes', 'kind', 'yes'],
+          ['No, or the router is new or was reset', 'activate', 'no'],
+        ],
+        { fact: 'landline_set_up' },
+      ),
       activate: show(
         'activate_landline',
         'The router needs your phone settings.',

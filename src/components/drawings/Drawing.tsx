@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { DrawingName } from '../../../contract/help/schema';
 import { usePalette } from '../../theme';
+import { ContractLetter } from './ContractLetter';
 import { ModemLights, RouterLights } from './Lights';
 import { CANVAS } from './parts';
+import { RouterButton } from './RouterButton';
 import { RouterLabel } from './RouterLabel';
 import { RouterPlace } from './RouterPlace';
 import {
@@ -28,6 +30,8 @@ const DRAWINGS: Record<DrawingName, ComponentType> = {
   power_plug: PowerPlug,
   phone_socket: PhoneSocket,
   router_place: RouterPlace,
+  router_button: RouterButton,
+  contract_letter: ContractLetter,
 };
 
 export function Drawing({ name }: { name: DrawingName }) {

@@ -50,7 +50,9 @@ export function FeedbackCard({ instructionId, onContactSupport }: Props) {
       <Button
         kind={helped === true ? 'filled' : 'plain'}
         label={t('help.checkAgain')}
-        onPress={() => navigation.navigate('Analysis', undefined, { pop: true })}
+        onPress={() =>
+          navigation.navigate('Analysis', undefined, { pop: true })
+        }
       />
       <Button
         kind={helped === false ? 'filled' : 'plain'}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { FixId } from '../../../contract/problems';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { useServices } from '../../hooks/useServices';
 import { type ActionStepProps, DidItWork, SkipAction } from './DidItWork';
 
 export function FixStep({
@@ -12,12 +14,27 @@ export function FixStep({
 }: ActionStepProps & { fixId: FixId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fixes } = useServices();
   const [opened, setOpened] = useState(false);
   if (opened) {
     return (
       <Column>
         <DidItWork {...onward} />
         <SkipAction {...onward} label={t('help.fix.notRun')} />
+      </Column>
+    );
+  }
+  if (fixes.failed().includes(fixId)) {
+    const label = t('help.notes.alreadyFailed');
+    return (
+      <Column>
+        <Notice
+          text={t('help.fix.alreadyFailed', { fix: t(`help.fix.${fixId}`) })}
+        />
+        <Button
+          label={t('common.continue')}
+          onPress={() => onward.onAnswer({ ...onward.otherwise, label })}
+        />
       </Column>
     );
   }

@@ -15,6 +15,7 @@ import { Answers } from './Answers';
 import { FixStep } from './FixStep';
 import { HelpPicture } from './HelpPicture';
 import { InstructionView } from './InstructionView';
+import { LandlineHelpCard } from './LandlineHelpCard';
 import { MissingHelp } from './MissingHelp';
 import { RadiosStep } from './RadiosStep';
 import { SkippedQuestions } from './SkippedQuestions';
@@ -34,8 +35,16 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
   const { content, topic } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { node, skipped, notes, checkMayAnswer, answer, reopen, back } =
-    useGuidedHelp(content, topic);
+  const {
+    node,
+    skipped,
+    notes,
+    checkMayAnswer,
+    landlineQuery,
+    answer,
+    reopen,
+    back,
+  } = useGuidedHelp(content, topic);
   useHardwareBack(back);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(node.text);
@@ -44,6 +53,7 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
   const instruction =
     node.kind === 'instruction' &&
     content.instructions.find(({ id }) => id === node.instructionId);
+  const landlineState = landlineQuery.reading?.state ?? 'none';
   const [otherwise] = node.answers;
   const context = { topic: topic.title, notes };
   const contactSupport = () => navigation.navigate('ContactSupport', context);
@@ -79,7 +89,9 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
         <Button
           kind="outlined"
           label={t('help.letAppCheck')}
-          onPress={() => navigation.navigate('Analysis', undefined, { pop: true })}
+          onPress={() =>
+            navigation.navigate('Analysis', undefined, { pop: true })
+          }
         />
       )}
       {node.kind === 'fix' && node.fixId && otherwise && (
@@ -102,6 +114,10 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
             {t('help.answersGoAlong')}
           </AppText>
         </Column>
+      )}
+      {/* Below the answers, so that its late arrival does not move them. */}
+      {!back && landlineState !== 'none' && landlineState !== 'unfinished' && (
+        <LandlineHelpCard query={landlineQuery} />
       )}
       {topic.category === 'phone' && node.answers.length > 0 && (
         <Notice tone="warning" text={t('help.emergency')} />

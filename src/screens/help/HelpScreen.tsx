@@ -17,11 +17,13 @@ import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { pageStyle, Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
+import { useLandlineReading } from '../../hooks/useLandlineReading';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDate, formatDateTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { createTopicSearch } from '../../services/help/search';
+import { LandlineHelpCard } from './LandlineHelpCard';
 
 const ICONS: Record<HelpCategory, IconName> = {
   internet: 'web',
@@ -37,6 +39,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<HelpCategory | null>(null);
   const search = useMemo(() => createTopicSearch(topics), [topics]);
+  const showsLandline = category === 'phone' && !query.trim();
+  const landlineQuery = useLandlineReading(showsLandline);
   const refresh = useMutation({
     mutationFn: help.refresh,
     onSuccess: updated =>
@@ -84,6 +88,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
           }))}
         />
       </ScrollView>
+      {showsLandline && <LandlineHelpCard query={landlineQuery} />}
     </Column>
   );
 

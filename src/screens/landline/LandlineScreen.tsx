@@ -1,1 +1,13 @@
-export function LandlineScreen() { return null; }
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { LandlineStep } from './LandlineStep';
+
+export function LandlineScreen({ navigation }: ScreenProps<'Landline'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('landline.title')}>
+      <LandlineStep onDone={navigation.goBack} onSkip={navigation.goBack} />
+    </Screen>
+  );
+}

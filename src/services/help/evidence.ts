@@ -1,10 +1,12 @@
 import type { AnalysisRun, CheckCode } from '../../../contract/analysis';
 import type { ProblemCode } from '../../../contract/problems';
+import type { LandlineReading } from '../landline/types';
 
 export interface Evidence {
   /** Newest first. */
   runs: AnalysisRun[];
   now: number;
+  landline?: LandlineReading;
 }
 
 export interface FactReading {

@@ -85,5 +85,13 @@ export const FACTS = new Map<string, Fact>(
       firstOf({ no: routerIsOffline(run) }),
     ),
     line_drops: readDrops,
+    landline_set_up: ({ landline }: Evidence) => ({
+      value: firstOf({
+        yes:
+          landline?.state === 'registered' ||
+          landline?.state === 'not_registered',
+        no: landline?.state === 'settings_lost',
+      }),
+    }),
   }),
 );
