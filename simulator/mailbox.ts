@@ -50,7 +50,9 @@ export async function startMailbox() {
     /** Returns the function that unsubscribes. */
     onMessage(listener: (mail: CaughtMail) => void) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     close: () => (closing ??= new Promise<void>(done => smtp.close(done))),
   };
