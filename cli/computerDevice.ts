@@ -26,9 +26,7 @@ function ownLink(routerHost: string): WifiLink | null {
 const nothing = async () => undefined;
 
 /** The computer in the phone's place. It keeps nothing and has no mobile data. */
-export const computerAsDevice = (
-  routerHost: string,
-): Omit<Device, 'system'> => ({
+export const computerAsDevice = (routerHost: string): Device => ({
   send: sendOverNode,
   clock: systemClock,
   randomBytes,
@@ -42,7 +40,18 @@ export const computerAsDevice = (
     onChange: () => nothing,
     browseRouters: nothing,
   },
+  promptToJoin: async () => 'no_prompt',
+  camera: { requestAccess: async () => 'missing' },
+  clipboard: { copy: nothing },
   permissions: { isGranted: async () => true, request: async () => true },
+  system: {
+    languages: () => ['en'],
+    describePhone: () => 'A computer',
+    onForeground: () => nothing,
+    openAppSettings: nothing,
+    openWifiSettings: nothing,
+    dial: nothing,
+  },
   keyValues: { readAll: async () => ({}), write: nothing, remove: nothing },
   keychain: {
     read: async () => null,

@@ -1,12 +1,14 @@
 import type { FaultId } from '../simulator/faults';
+import type { PrintedLabel } from '../simulator/label';
 import type { Opened, PhoneSettings } from '../simulator/phoneState';
 import type { NetworkName, RouterKind } from '../simulator/router/state';
-import type { PermissionKind } from '../src/services/ports';
+import type { CameraAccess, PermissionKind } from '../src/services/ports';
 import type { HttpRequest, HttpResult } from '../src/services/ports/http';
 import type {
   AnnouncedRouter,
   NetworkState,
 } from '../src/services/ports/network';
+import type { JoinAnswer, WifiCredentials } from '../src/services/ports/wifi';
 
 export const HOME_PATH = '/api/home';
 export const HOME_SOCKET_PATH = '/api/home/changes';
@@ -37,7 +39,7 @@ export interface HomeChange {
   faults?: FaultId[];
   switches?: Partial<Pick<HomeView, 'stubborn' | 'mdnsOnly'>>;
   routerKind?: RouterKind;
-  phone?: Partial<Omit<PhoneSettings, 'joined'>>;
+  phone?: Partial<Omit<PhoneSettings, 'joined' | 'camera' | 'joinPrompt'>>;
 }
 
 export type HomeAction =
@@ -57,6 +59,11 @@ export interface PhoneCalls {
   findRouter: [null, AnnouncedRouter];
   isGranted: [PermissionKind, boolean | null];
   requestPermission: [PermissionKind, boolean | null];
+  promptToJoin: [WifiCredentials, JoinAnswer];
+  requestCamera: [null, CameraAccess];
+  setCamera: [PhoneSettings['camera'], void];
+  lookAtLabel: [null, PrintedLabel];
+  copy: [string, void];
   openAppSettings: [null, void];
   openWifiSettings: [null, void];
   dial: [string, void];

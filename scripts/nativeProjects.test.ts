@@ -215,3 +215,15 @@ describe('iOS', () => {
     expect(files.filter(path => !existsSync(at(`ios/${path}`)))).toEqual([]);
   });
 });
+
+test('the WiFi save prompt is registered under the name that the app calls', () => {
+  const [, name] = /NAME = "(\w+)"/.exec(
+    read(`${KOTLIN}/WifiSavePromptModule.kt`),
+  );
+  expect(read('src/device/joinPrompt.ts')).toContain(
+    `NativeModules.${name}.show(`,
+  );
+  expect(read(`${KOTLIN}/MainApplication.kt`)).toContain(
+    'WifiSavePromptPackage()',
+  );
+});

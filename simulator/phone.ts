@@ -2,6 +2,7 @@ import { createObservable } from '../src/services/observable';
 import type { Clock, Device } from '../src/services/ports';
 import type { HttpRequest, HttpResult } from '../src/services/ports/http';
 import type { NetworkState } from '../src/services/ports/network';
+import { labelOf } from './label';
 import {
   canSeeRouter,
   isOnLink,
@@ -11,7 +12,7 @@ import {
   ROUTER_PORT,
   type Situation,
 } from './network/situation';
-import type { Opened, PhoneSettings } from './phoneState';
+import { joinedNetwork, type Opened, type PhoneSettings } from './phoneState';
 
 const FREQUENCY_MHZ = { ghz2: 2437, ghz5: 5180, ghz6: 5975, guest: 2437 };
 const PHONE_NAMES = {
@@ -51,6 +52,7 @@ export function createPhone(parts: PhoneParts) {
   const returnToApp = () => returns.set(returns.get() + 1);
   let bindings = 0;
   let prompting = false;
+  let copied = '';
 
   /** iOS asks at the first local request, which fails while the prompt is open. */
   async function promptIfFirstLocalRequest({ url }: HttpRequest) {
@@ -81,7 +83,10 @@ export function createPhone(parts: PhoneParts) {
     ].join();
   };
 
-  const ports: Pick<Device, 'send' | 'network' | 'permissions' | 'system'> = {
+  const ports: Omit<
+    Device,
+    'keychain' | 'keyValues' | 'clock' | 'randomBytes'
+  > = {
     send(request) {
       void promptIfFirstLocalRequest(request);
       return parts.carry(request, bindings > 0);
@@ -131,6 +136,37 @@ export function createPhone(parts: PhoneParts) {
       },
     },
 
+    async promptToJoin({ ssid, key }) {
+      const { phone, router } = look();
+      if (phone.joinPrompt !== 'accepted') {
+        return phone.joinPrompt;
+      }
+      const joined = { ssid, key };
+      if (joinedNetwork({ ...phone, joined }, router)) {
+        update({ joined });
+        return 'accepted';
+      }
+      // Android saves a network without trying it.
+      return phone.platform === 'android' ? 'accepted' : 'failed';
+    },
+
+    camera: {
+      async requestAccess() {
+        const { camera } = look().phone;
+        if (camera !== 'unasked') {
+          return camera;
+        }
+        update({ camera: 'granted' });
+        return 'granted';
+      },
+    },
+
+    clipboard: {
+      async copy(text) {
+        copied = text;
+      },
+    },
+
     permissions: {
       async isGranted(kind) {
         const { phone } = look();
@@ -162,6 +198,13 @@ export function createPhone(parts: PhoneParts) {
     ports,
     opened,
     update,
+    /** What the camera is pointed at. */
+    get label() {
+      return labelOf(look().router);
+    },
+    get clipboard() {
+      return copied;
+    },
     /** With the effects of any faults. */
     get settings() {
       return look().phone;

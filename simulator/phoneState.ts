@@ -19,6 +19,9 @@ export interface PhoneSettings extends Record<PermissionKind, Grant> {
   /** Taken when several radios carry that network. */
   band: Exclude<NetworkName, 'guest'>;
   signalDbm: number;
+  camera: Grant | 'missing';
+  /** The owner's answer to a join prompt. Android 10 and older have none. */
+  joinPrompt: 'accepted' | 'declined' | 'no_prompt';
 }
 
 /** What the app last asked the system to open. */
@@ -37,6 +40,8 @@ export function initialPhone({ wifi }: RouterState): PhoneSettings {
     signalDbm: -52,
     localNetwork: 'granted',
     location: 'unasked',
+    camera: 'unasked',
+    joinPrompt: 'accepted',
   };
 }
 

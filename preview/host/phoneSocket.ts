@@ -17,7 +17,8 @@ const cancelled = async (signal: AbortSignal) =>
 function handlersFor(home: Home): {
   [Name in CallName]: Handler<PhoneCalls[Name][0], PhoneCalls[Name][1]>;
 } {
-  const { send, network, permissions, system } = home.phone.ports;
+  const { phone } = home;
+  const { send, network, permissions, system } = phone.ports;
   return {
     send: (request, signal) => send({ ...request, signal }),
     readNetwork: network.read,
@@ -36,6 +37,11 @@ function handlersFor(home: Home): {
     },
     isGranted: permissions.isGranted,
     requestPermission: permissions.request,
+    promptToJoin: phone.ports.promptToJoin,
+    requestCamera: phone.ports.camera.requestAccess,
+    setCamera: async camera => phone.update({ camera }),
+    lookAtLabel: async () => phone.label,
+    copy: phone.ports.clipboard.copy,
     openAppSettings: system.openAppSettings,
     openWifiSettings: system.openWifiSettings,
     dial: system.dial,

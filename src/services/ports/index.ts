@@ -1,5 +1,6 @@
 import type { SendRequest } from './http';
 import type { Network } from './network';
+import type { PromptToJoin } from './wifi';
 
 export interface Clock {
   /** Wall time in milliseconds, for dates and stored deadlines. */
@@ -43,11 +44,32 @@ export interface System {
   dial(number: string): Promise<void>;
 }
 
+export type CameraAccess = 'granted' | 'denied' | 'missing';
+
+export interface Camera {
+  /** Prompts if the system still lets it. */
+  requestAccess(): Promise<CameraAccess>;
+}
+
+/** For the camera's view, `src/device/CodeScanner`. */
+export interface CodeScannerProps {
+  /** Fires again and again while codes are in view. */
+  onCodes(texts: string[]): void;
+  onError(): void;
+}
+
+export interface Clipboard {
+  copy(text: string): Promise<void>;
+}
+
 /** All that services may use of the phone. */
 export interface Device {
   send: SendRequest;
   network: Network;
+  promptToJoin: PromptToJoin;
   permissions: Permissions;
+  camera: Camera;
+  clipboard: Clipboard;
   keychain: Keychain;
   keyValues: KeyValueStore;
   system: System;

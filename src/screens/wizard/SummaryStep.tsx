@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ProgressRow, type ProgressState } from '../../components/ProgressRow';
+import { PageHeading } from '../../components/Screen';
+import { TextLink } from '../../components/TextLink';
+import { useLandlineReading } from '../../hooks/useLandlineReading';
+import { headlineOf } from '../../services/analysis/headline';
+import { describeError } from '../../services/describeError';
+import type { Progress, Step } from '../../services/wizard/progress';
+import { describeReading } from '../landline/describeReading';
+
+interface Props {
+  progress: Progress;
+  onRedo(step: Step): void;
+  onDone(): void;
+}
+
+interface Line {
+  step: Exclude<Step, 'label' | 'summary'>;
+  state: ProgressState;
+  detail?: string;
+}
+
+const ACCESS_MARKS = {
+  full: 'passed',
+  status_only: 'passed',
+  no_password: 'warning',
+  none: 'skipped',
+} as const;
+const RUN_MARKS = {
+  ok: 'passed',
+  warning: 'warning',
+  fault: 'failed',
+  incomplete: 'skipped',
+} as const;
+
+export function SummaryStep({ progress, onRedo, onDone }: Props) {
+  const { t } = useTranslation();
+  const { router, run, joined } = progress;
+  const { reading, error } = useLandlineReading();
+  const access = router?.access ?? 'none';
+
+  function landline(): Omit<Line, 'step'> {
+    if (error) {
+      return { state: 'skipped', detail: describeError(error) };
+    }
+    if (!reading) {
+      return { state: 'running' };
+    }
+    if (reading.state === 'none') {
+      return { state: 'skipped', detail: t('wizard.summary.landline.none') };
+    }
+    const { state, title } = describeReading(reading);
+    return { state, detail: title };
+  }
+
+  const lines: Line[] = [
+    {
+      step: 'router',
+      state: ACCESS_MARKS[access],
+      detail: t(`wizard.summary.router.${access}`, { model: router?.model }),
+    },
+    {
+      step: 'line',
+      state: RUN_MARKS[run?.overall ?? 'incomplete'],
+      detail: run ? headlineOf(run).title : t('wizard.summary.line.none'),
+    },
+    { step: 'landline', ...landline() },
+    {
+      step: 'wifi',
+      state: joined ? 'passed' : 'skipped',
+      detail: joined
+        ? t('wizard.join.joined', { ssid: joined })
+        : t('wizard.summary.wifi.none'),
+    },
+  ];
+  const verdict = lines.every(({ state }) => state === 'passed')
+    ? 'complete'
+    : 'open';
+
+  return (
+    <>
+      <PageHeading
+        title={t(`wizard.summary.${verdict}`)}
+        line={t(`wizard.summary.${verdict}Line`)}
+      />
+      <Card>
+        {lines.map(({ step, state, detail }) => (
+          <ProgressRow
+            key={step}
+            state={state}
+            title={t(`wizard.summary.${step}.title`)}
+            detail={detail}
+          >
+            {state !== 'passed' && state !== 'running' && (
+              <TextLink
+                label={t(`wizard.summary.${step}.redo`)}
+                onPress={() => onRedo(step)}
+              />
+            )}
+          </ProgressRow>
+        ))}
+      </Card>
+      <Button label={t('common.done')} onPress={onDone} />
+    </>
+  );
+}
