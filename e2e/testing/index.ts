@@ -3,6 +3,7 @@ import { startPreview } from '../../preview/host/start';
 import { startTestServer, type TestServer } from '../../server/testing';
 import type { Home } from '../../simulator/home';
 import { startTestHome, type TestHomeOptions } from '../../testing/testHome';
+import { passWelcome } from './account';
 import { CHROMIUM_ARGS, findChromium } from './chromium';
 
 export { expect };
@@ -12,6 +13,8 @@ interface PerTest {
   /** Set with `test.use`. */
   homeOptions: TestHomeOptions;
   startPath: string;
+  /** Otherwise the test begins on Home, as a guest. */
+  staysOnWelcome: boolean;
   home: Home;
 }
 
@@ -21,6 +24,7 @@ const leavesLoopback = ({ hostname }: URL) =>
 export const test = base.extend<PerTest, { server: TestServer }>({
   homeOptions: [{}, { option: true }],
   startPath: ['/phone.html', { option: true }],
+  staysOnWelcome: [false, { option: true }],
 
   launchOptions: async ({ launchOptions }, provide) =>
     provide({
@@ -44,14 +48,14 @@ export const test = base.extend<PerTest, { server: TestServer }>({
     await home.close();
   },
 
-  baseURL: async ({ home }, provide) => {
+  baseURL: async ({ home, server: { mailbox } }, provide) => {
     const pagesFolder = process.env.E2E_PAGES_DIR!;
-    const preview = await startPreview({ home, pagesFolder });
+    const preview = await startPreview({ home, mailbox, pagesFolder });
     await provide(preview.url);
     await preview.close();
   },
 
-  page: async ({ page, context, startPath }, provide) => {
+  page: async ({ page, context, startPath, staysOnWelcome }, provide) => {
     const mishaps: string[] = [];
     context.on('weberror', event => mishaps.push(`${event.error().stack}`));
     page.on('websocket', socket => {
@@ -66,6 +70,9 @@ export const test = base.extend<PerTest, { server: TestServer }>({
       return route.abort();
     });
     await page.goto(startPath);
+    if (!staysOnWelcome) {
+      await passWelcome(startPath === '/' ? page.frameLocator('iframe') : page);
+    }
     await provide(page);
     expect(mishaps).toEqual([]);
   },

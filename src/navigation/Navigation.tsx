@@ -4,7 +4,7 @@ import { StatusBar } from 'react-native';
 import { DialogHost } from '../components/DialogHost';
 import { Toasts } from '../components/Toasts';
 import { usePalette } from '../theme';
-import { TabNavigator } from './TabNavigator';
+import { RootNavigator } from './RootNavigator';
 
 export function Navigation() {
   const palette = usePalette();
@@ -27,7 +27,7 @@ export function Navigation() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
       <DialogHost>
-        <TabNavigator />
+        <RootNavigator />
       </DialogHost>
       <Toasts />
     </NavigationContainer>

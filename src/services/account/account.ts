@@ -163,6 +163,14 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
         path: '/account/customer-number',
         body: { customerNumber },
         reply: accountSchema,
+      }).catch(async error => {
+        if (
+          error instanceof ApiError &&
+          error.refusal?.code === 'already_linked'
+        ) {
+          await readAccount();
+        }
+        throw error;
       });
       await inOrder(async () => {
         if (current.get()?.id === linked.id) {

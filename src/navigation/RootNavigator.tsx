@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../components/Toasts';
+import { useObserved } from '../hooks/useObserved';
+import { useServices } from '../hooks/useServices';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import type { Routes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const sessionEnded = useObserved(account.sessionEnded);
+  useEffect(() => {
+    if (sessionEnded) {
+      showToast(t('account.sessionEnded'), 'fault');
+    }
+  }, [sessionEnded, t]);
+
+  return (
+    <Stack.Navigator
+      initialRouteName={account.welcomeSeen.get() ? 'Tabs' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { SignInSteps } from './SignInSteps';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('account.title')}>
+      <SignInSteps onDone={navigation.goBack} />
+    </Screen>
+  );
+}
