@@ -1,4 +1,5 @@
 import { sendOverNode } from '../cli/nodeHttp';
+import { enrolDemoCustomers } from '../preview/host/demoCustomers';
 import { expect, shot, test } from './testing';
 
 test.use({ startPath: '/', viewport: { width: 1440, height: 940 } });
@@ -89,8 +90,9 @@ test('the host refuses other sites and bad changes', async ({
     change(pull, { Host: 'other.example' }),
     change({ faults: ['line_down', 'unheard_of'] }),
     change({ phone: { signalDbm: 'loud' } }),
+    change({ telephony: { slots: 'half' } }),
   ]);
-  expect(replies.map(reply => reply.status)).toEqual([403, 403, 400, 400]);
+  expect(replies.map(reply => reply.status)).toEqual([403, 403, 400, 400, 400]);
   expect(home.faults).toEqual([]);
 });
 
@@ -103,4 +105,68 @@ test('the app can bind the simulated phone to WiFi', async ({ page, home }) => {
   await expect
     .poll(() => byName().map(({ outcome }) => outcome))
     .toContain('timeout');
+});
+
+test('the letter and the mail are enough to sign in', async ({
+  page,
+  server,
+}) => {
+  const { url: serverUrl, settings, mailbox } = server;
+  await enrolDemoCustomers({
+    serverUrl,
+    deskToken: settings.deskToken,
+    mailbox,
+  });
+  const app = appIn(page);
+  const enter = async (name, text) => {
+    await app.getByRole('textbox', { name }).fill(text);
+    await app.getByRole('textbox', { name }).press('Enter');
+  };
+  const readIn = async (name, form) =>
+    (await page.getByRole('region', { name }).innerText()).match(form)[0];
+
+  await page.getByRole('tab', { name: 'Letter and mail' }).click();
+  await page.getByLabel('Demo customer').selectOption('Several numbers');
+  await expect(page.getByText(/^\w{4}-\w{4}-\w{4}$/)).toBeVisible();
+  const email = await readIn('Contract letter', /\S+@\S+/);
+  const customerNumber = await readIn('Contract letter', /K\d{6}/);
+
+  await page.getByRole('tab', { name: 'Faults' }).click();
+  await app.getByRole('tab', { name: 'More' }).click();
+  await app.getByRole('button', { name: 'Sign in' }).click();
+  await enter('E-mail address', email);
+  await expect(page.getByRole('region', { name: 'Mail' })).toContainText(email);
+  await shot(page, 'preview-letter');
+  await enter('Six-digit code', await readIn('Mail', /\b\d{6}\b/));
+  await enter('Customer number', customerNumber);
+  await expect(app.getByText(customerNumber)).toBeVisible();
+});
+
+test('the telephony controls and the router follow each other', async ({
+  page,
+  home,
+}) => {
+  const press = name => page.getByRole('button', { name }).click();
+  await page.getByRole('tab', { name: 'Label and landline' }).click();
+  await page.getByLabel('Button press before saving').selectOption('busy');
+  await page.getByLabel('Refuses phone settings').check();
+  await page.getByLabel('Old firmware').check();
+  await expect
+    .poll(() => home.router.state)
+    .toMatchObject({
+      secondFactor: { mode: 'phone_writes', obstacle: 'busy' },
+      faults: { refusePhoneWrites: true },
+      oldFirmware: true,
+    });
+
+  await press('All slots full');
+  await expect(
+    page.getByRole('cell', { name: 'registered', exact: true }),
+  ).toHaveCount(10);
+  await press('Same number, other settings');
+  await expect(page.getByRole('cell', { name: '03023125110' })).toBeVisible();
+  expect(home.router.state.phone.accounts).toHaveLength(1);
+  await shot(page, 'preview-landline');
+  await press('No numbers');
+  await expect(page.getByText('No phone accounts')).toBeVisible();
 });

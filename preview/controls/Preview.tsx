@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { provider } from '../../src/config/provider';
 import { phoneKeychain, phoneStorage } from '../phone/memory';
-import { FaultsPanel } from './panels/FaultsPanel';
 import { PhonePanel } from './panels/PhonePanel';
 import { RouterPanel } from './panels/RouterPanel';
 import { PhoneFrame } from './PhoneFrame';
+import { Topics } from './Topics';
 import { useHome } from './useHome';
 
 const systemScheme = matchMedia('(prefers-color-scheme: dark)');
@@ -55,7 +55,7 @@ export function Preview() {
         )}
         {controls && (
           <>
-            <FaultsPanel {...controls} />
+            <Topics {...controls} onResetData={resetData} />
             <div className="stack">
               <RouterPanel {...controls} />
               <PhonePanel

@@ -1,4 +1,5 @@
 @import './frame.css';
+@import './topics.css';
 
 :root {
   color-scheme: light dark;
@@ -130,10 +131,12 @@ main {
   > :first-child:not(.tick) {
     color: var(--quiet);
   }
-  select,
   input[type='range'] {
     width: 150px;
     margin: 0;
+  }
+  select {
+    min-width: 150px;
   }
   code {
     font-size: 12.5px;

@@ -1,16 +1,11 @@
 import { useEffect, useState } from 'react';
-import {
-  HOME_PATH,
-  HOME_SOCKET_PATH,
-  type HomeAction,
-  type HomeChange,
-  type HomeView,
-} from '../protocol';
+import { HOME_PATH, HOME_SOCKET_PATH, type HomeAction } from '../protocol';
+import type { PreviewChange, PreviewView } from '../views';
 
 /** What each panel is given. */
 export interface HomeControls {
-  home: HomeView;
-  change(change: HomeChange): void;
+  home: PreviewView;
+  change(change: PreviewChange): void;
   act(action: HomeAction): void;
 }
 
@@ -18,7 +13,7 @@ const GONE =
   'The simulator has stopped. Start it again, then reload this page.';
 
 export function useHome() {
-  const [home, setHome] = useState<HomeView | null>(null);
+  const [home, setHome] = useState<PreviewView | null>(null);
   const [trouble, setTrouble] = useState<string | null>(null);
 
   useEffect(() => {
@@ -50,6 +45,7 @@ export function useHome() {
         ...home,
         ...change.switches,
         phone: { ...home.phone, ...change.phone },
+        telephony: { ...home.telephony, ...change.telephony },
         faults: change.faults ?? home.faults,
       });
       void send('PATCH', HOME_PATH, change);

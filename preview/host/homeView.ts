@@ -1,4 +1,5 @@
 import type { Home } from '../../simulator/home';
+import type { Mailbox } from '../../simulator/mailbox';
 import {
   isRunning,
   linkStatus,
@@ -7,6 +8,11 @@ import {
   sessionStatus,
 } from '../../simulator/router';
 import type { HomeView, Light } from '../protocol';
+import type { PreviewView } from '../views';
+import { LETTERS } from './demoCustomers';
+import { telephonyView } from './telephony';
+
+const MAILS_SHOWN = 3;
 
 function light(on: boolean, underWay: boolean): Light {
   if (on) {
@@ -38,7 +44,7 @@ function lightsOf(state: RouterState): HomeView['router']['lights'] {
   };
 }
 
-export function viewOf(home: Home): HomeView {
+export function viewOf(home: Home, mailbox: Mailbox): PreviewView {
   const { state } = home.router;
   const { settings, network, opened } = home.phone;
   const { ssid, key } = state.wifi[settings.band];
@@ -55,5 +61,8 @@ export function viewOf(home: Home): HomeView {
       wantsButton: state.secondFactor.request?.state === 'waitingforauth',
     },
     phone: { ...settings, network, opened: opened.get() },
+    telephony: telephonyView(state),
+    letters: LETTERS,
+    mails: mailbox.messages.slice(-MAILS_SHOWN).reverse(),
   };
 }

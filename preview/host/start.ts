@@ -2,6 +2,7 @@ import serveFiles from '@fastify/static';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyRequest } from 'fastify';
 import type { Home } from '../../simulator/home';
+import type { Mailbox } from '../../simulator/mailbox';
 import { MAX_REPLY_BYTES } from '../../src/services/ports/http';
 import { PHONE_SOCKET_PATH } from '../protocol';
 import { addControlRoutes } from './controlRoutes';
@@ -9,6 +10,7 @@ import { servePhone } from './phoneSocket';
 
 interface PreviewOptions {
   home: Home;
+  mailbox: Mailbox;
   /** From `buildPages`. */
   pagesFolder: string;
   port?: number;
@@ -24,6 +26,7 @@ function isFromOwnPage({ headers: { host = '', origin } }: FastifyRequest) {
 
 export async function startPreview({
   home,
+  mailbox,
   pagesFolder,
   port = 0,
 }: PreviewOptions) {
@@ -42,7 +45,7 @@ export async function startPreview({
     }
   });
   await app.register(serveFiles, { root: pagesFolder });
-  addControlRoutes(app, home);
+  addControlRoutes(app, home, mailbox);
   app.get(PHONE_SOCKET_PATH, { websocket: true }, socket =>
     servePhone(socket, home),
   );
