@@ -33,7 +33,7 @@ test.describe('with the camera denied', () => {
     page,
   }) => {
     await openWizard(page);
-    await expect(text(page, 'may not use the camera')).toBeVisible();
+    await expect(text(page, 'not allowed to use the camera')).toBeVisible();
     await tap(page, 'Continue');
     await expect(text(page, 'Enter the serial number.')).toBeVisible();
     await shot(page, 'wizard-1-form');

@@ -5,6 +5,8 @@ import { ProgressRow, type ProgressState } from '../../components/ProgressRow';
 import { PageHeading } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
 import { useLandlineReading } from '../../hooks/useLandlineReading';
+import { useObserved } from '../../hooks/useObserved';
+import { useServices } from '../../hooks/useServices';
 import { headlineOf } from '../../services/analysis/headline';
 import { describeError } from '../../services/describeError';
 import type { Progress, Step } from '../../services/wizard/progress';
@@ -39,7 +41,11 @@ export function SummaryStep({ progress, onRedo, onDone }: Props) {
   const { t } = useTranslation();
   const { router, run, joined } = progress;
   const { reading, error } = useLandlineReading();
-  const access = router?.access ?? 'none';
+  const saved = useObserved(useServices().router.saved);
+  const found = router?.access ?? 'none';
+  // The landline step may have asked for the password since.
+  const access =
+    found === 'no_password' && saved?.adminPasswordRef ? 'full' : found;
 
   function landline(): Omit<Line, 'step'> {
     if (error) {
@@ -51,8 +57,9 @@ export function SummaryStep({ progress, onRedo, onDone }: Props) {
     if (reading.state === 'none') {
       return { state: 'skipped', detail: t('wizard.summary.landline.none') };
     }
-    const { state, title } = describeReading(reading);
-    return { state, detail: title };
+    const { state, title } = describeReading(reading, run ?? undefined);
+    const heard = reading.state === 'confirmed_by_you' && state !== 'warning';
+    return { state: heard ? 'passed' : state, detail: title };
   }
 
   const lines: Line[] = [
