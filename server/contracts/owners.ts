@@ -6,7 +6,9 @@ import type { Column } from './columns';
 import type { Contracts } from './gather';
 import type { ProblemList } from './problems';
 
-const CONTRACTS_PER_LOOKUP = 2500;
+/** Each lookup reads a whole table, so they are few and large. */
+const CONTRACTS_PER_LOOKUP = 10_000;
+const HASHES_PER_TURN = 1000;
 
 interface Owner {
   id: string;
@@ -14,19 +16,21 @@ interface Owner {
   value: string | null;
 }
 
-const codeOwners = (db: Db, hashes: string[]) =>
+const codeOwners = (db: Db, hashes: string[], except: string[]) =>
   db
     .selectFrom('contracts')
     .select(['id', 'customerNumber', 'activationCodeHash as value'])
     .where(sql<boolean>`activation_code_hash = any(${hashes}::text[])`)
+    .where(sql<boolean>`id <> all(${except}::text[])`)
     .execute();
 
-const numberOwners = (db: Db, numbers: string[]) =>
+const numberOwners = (db: Db, numbers: string[], except: string[]) =>
   db
     .selectFrom('contractNumbers')
     .innerJoin('contracts', 'id', 'contractId')
     .select(['id', 'customerNumber', 'phoneNumber as value'])
     .where(sql<boolean>`phone_number = any(${numbers}::text[])`)
+    .where(sql<boolean>`contract_id <> all(${except}::text[])`)
     .execute();
 
 /** A stored contract keeps its code and numbers unless the import replaces it. */
@@ -48,22 +52,29 @@ export async function checkStoredOwners(
     }
   }
 
-  for await (const batch of inBatches(
-    contracts.values(),
-    CONTRACTS_PER_LOOKUP,
-  )) {
-    const codes = new Map(
-      batch
-        .filter(([first]) => first.activation_code)
-        .map(([{ activation_code, row }]) => [
-          hashActivationCode(secretKey, activation_code),
-          row,
-        ]),
+  for await (const ids of inBatches(contracts.keys(), CONTRACTS_PER_LOOKUP)) {
+    const codes = new Map<string, number>();
+    const numbers = new Map<string, number>();
+    for await (const some of inBatches(ids, HASHES_PER_TURN)) {
+      for (const row of some.flatMap(id => contracts.get(id) ?? [])) {
+        if (row.activation_code) {
+          codes.set(
+            hashActivationCode(secretKey, row.activation_code),
+            row.row,
+          );
+        }
+        numbers.set(row.phone_number, row.row);
+      }
+    }
+    flag(
+      'activation_code',
+      codes,
+      await codeOwners(db, [...codes.keys()], ids),
     );
-    const numbers = new Map(
-      batch.flat().map(one => [one.phone_number, one.row]),
+    flag(
+      'phone_number',
+      numbers,
+      await numberOwners(db, [...numbers.keys()], ids),
     );
-    flag('activation_code', codes, await codeOwners(db, [...codes.keys()]));
-    flag('phone_number', numbers, await numberOwners(db, [...numbers.keys()]));
   }
 }

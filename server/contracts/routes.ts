@@ -19,7 +19,7 @@ async function importContracts({ db, settings }: Context, body: unknown) {
       problems,
     );
     problems.refuseIfAny();
-    return saveContracts(transaction, settings.secretKey, contracts);
+    return saveContracts(transaction, settings, contracts);
   });
   return { ...counts, ignoredColumns };
 }
