@@ -16,13 +16,12 @@ export function useLandlineReading(wanted = true) {
     gcTime: 0,
   });
   useEffect(
-    () =>
-      enabled ? device.system.onForeground(() => void refetch()) : undefined,
+    () => (enabled ? device.system.onForeground(() => refetch()) : undefined),
     [device, enabled, refetch],
   );
   return {
     reading: isFetching || error ? undefined : data,
     error: isFetching ? null : error,
-    readAgain: () => void refetch(),
+    readAgain: () => refetch(),
   };
 }

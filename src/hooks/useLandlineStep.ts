@@ -12,7 +12,9 @@ export function useLandlineStep() {
   useFocusEffect(
     useCallback(() => {
       void landline.resume();
-      return () => void landline.pause();
+      return () => {
+        void landline.pause();
+      };
     }, [landline]),
   );
   return useObserved(landline.view);

@@ -14,17 +14,6 @@ export function LandlineResumeCard() {
   }
   const open = () => navigation.navigate('Landline');
 
-  if (reminder.kind === 'porting' && reminder.overdue) {
-    return (
-      <MenuRow
-        icon="calendar-alert"
-        tone="warning"
-        title={t('landline.porting.overdueTitle')}
-        subtitle={t('landline.reminder.overdue')}
-        onPress={open}
-      />
-    );
-  }
   if (reminder.kind === 'porting' && !reminder.due) {
     const date = formatDay(reminder.startsOn);
     return (

@@ -20,7 +20,9 @@ export function LandlineStep(props: LandlineStepProps) {
   const code = useLandlineCode();
   const { stage } = view;
   const hasOwnExit =
-    stage.name === 'done' || (stage.name === 'porting' && !stage.overdue);
+    stage.name === 'done' ||
+    (stage.name === 'porting' && !stage.overdue) ||
+    (stage.name === 'code' && stage.refusal?.reason === 'no_phone_service');
   return (
     <Column gap={20}>
       {view.moved && (
@@ -31,7 +33,6 @@ export function LandlineStep(props: LandlineStepProps) {
         />
       )}
       <StageView {...props} view={view} code={code} />
-      <ProgressCard view={view} />
       {!hasOwnExit && (
         <Button
           kind="plain"
@@ -39,6 +40,7 @@ export function LandlineStep(props: LandlineStepProps) {
           onPress={props.onSkip}
         />
       )}
+      <ProgressCard view={view} />
     </Column>
   );
 }

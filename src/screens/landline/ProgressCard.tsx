@@ -42,7 +42,9 @@ export function ProgressCard({ view }: { view: LandlineView }) {
         <ProgressRow
           key={fact}
           {...rowOf(fact)}
-          title={t(`landline.facts.${fact}`)}
+          title={t(
+            `landline.facts.${fact}.${facts[fact] === 'done' ? 'done' : 'task'}`,
+          )}
         >
           {fact === 'registered' && showNumbers && (
             <NumberStates numbers={numbers} />

@@ -40,14 +40,14 @@ export function RouterUnreachable({
   const { landline, device } = useServices();
   // The customer leaves the app to join the WiFi.
   useEffect(
-    () => device.system.onForeground(() => void landline.resume()),
+    () => device.system.onForeground(landline.resume),
     [device, landline],
   );
   return (
     <Card>
       <RouterNotFound onRetry={landline.resume} />
       {byHand && (
-        <ByHandButton kind="outlined" serialNeeded labelSerial={labelSerial} />
+        <ByHandButton kind="plain" serialNeeded labelSerial={labelSerial} />
       )}
     </Card>
   );
@@ -59,10 +59,7 @@ export function RouterPassword({ client }: StageProps<'router_password'>) {
   const { landline } = useServices();
   return (
     <StageCard icon="lock-outline" title={t('router.login.title')}>
-      <RouterLoginForm
-        client={client}
-        onLoggedIn={() => void landline.resume()}
-      />
+      <RouterLoginForm client={client} onLoggedIn={landline.resume} />
       <Button
         kind="plain"
         label={t('router.login.unknown')}

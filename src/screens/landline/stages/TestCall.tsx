@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Drawing } from '../../../components/drawings/Drawing';
 import { Column } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 import type { NumberView } from '../../../services/landline/types';
 import { BigNumbers } from '../Numbers';
@@ -27,8 +28,13 @@ export function TestCall({ step, numbers }: StageProps<'test_call'> & Numbers) {
   const navigation = useNavigation();
   const { landline } = useServices();
   const { icon, helpTopics } = STEPS[step];
+  const registered =
+    numbers.length > 0 && numbers.every(({ state }) => state === 'registered');
   return (
     <>
+      {step === 'plug_in' && registered && (
+        <Notice tone="good" text={t('landline.test.registered')} />
+      )}
       <StageCard
         icon={icon}
         title={t(`landline.test.${step}.title`)}
