@@ -1,5 +1,3 @@
-import type { Landline as ProviderLandline } from '../../../contract/landline';
-import { ApiError } from '../api/api';
 import type { RouterClient } from '../router/types';
 import { configure } from './configure';
 import {
@@ -10,7 +8,7 @@ import {
   type Listing,
   serialFor,
 } from './look';
-import { activate, fetchLandline, noteAnswer } from './provider';
+import { activate, refreshFromProvider } from './provider';
 import { isBlind } from './record';
 import { accountStage, type Consent, Halt, type Run } from './run';
 import type { Stage } from './types';
@@ -56,30 +54,28 @@ async function sendCode(run: Run, { client, listing, serial }: Home) {
   return activate(run, { activationCode, routerSerial: serial });
 }
 
-/** Null when the provider is silent; what it said last then stands. */
 async function askProvider(run: Run, home: Home, consent?: Consent) {
-  let answer: ProviderLandline | null = null;
-  try {
-    answer = await fetchLandline(run.account.call, run.signal);
-    await noteAnswer(run, answer);
-  } catch (error) {
-    if (!(error instanceof ApiError && error.retryable)) {
-      throw error;
-    }
-  }
+  const answer = await refreshFromProvider(run);
   const { line } = run.record();
   if (!line) {
     return sendCode(run, home);
   }
   const routerSerial = home.serial;
+  if (portingOf(line)?.due === false) {
+    return answer;
+  }
   if (line.serial !== routerSerial) {
     if (!consent?.move || consent.serial !== routerSerial) {
       throw new Halt({ name: 'on_other_router' });
     }
-    await run.save({ moveTo: routerSerial });
+    // What the old router could not do says nothing about this one.
+    await run.save({
+      moveTo: routerSerial,
+      ...(home.listing && { byHand: null }),
+    });
     return activate(run, { routerSerial, moveToThisRouter: true });
   }
-  return portingOf(line)?.due ? activate(run, { routerSerial }) : answer;
+  return line.porting ? activate(run, { routerSerial }) : answer;
 }
 
 /**
@@ -95,18 +91,26 @@ export async function advance(
   if (notReady) {
     return notReady;
   }
+  // Waiting for the day needs no router.
+  if (run.record().line?.porting) {
+    await refreshFromProvider(run);
+    const waiting = portingOf(run.record().line);
+    if (waiting && !waiting.due) {
+      return { name: 'porting', startsOn: waiting.startsOn, overdue: false };
+    }
+  }
   const home = await lookAtHome(run);
   const { client, listing, serial } = home;
   onRouter(serial);
   const answer = await askProvider(run, home, consent);
   const { line, byHand, entered } = run.record();
-  if (line?.serial !== serial) {
-    return { name: 'on_other_router' };
-  }
   const porting = portingOf(line);
   if (porting) {
     const { startsOn, overdue } = porting;
     return { name: 'porting', startsOn, overdue };
+  }
+  if (line?.serial !== serial) {
+    return { name: 'on_other_router' };
   }
   if (client && listing) {
     const replace = (consent?.serial === serial && consent.replace) || [];

@@ -5,8 +5,8 @@ import { allIn, inState } from './numbers';
 import { planWrite } from './plan';
 import { type Run, throwIfStopped } from './run';
 import { explainSilence } from './silence';
-import type { Stage } from './types';
-import { closingStage } from './view';
+import type { Silence, Stage } from './types';
+import { closingStage, silentStage } from './view';
 import { type Job, rewriteOnce, writeNumber } from './write';
 
 const REGISTRATION_MS = 60_000;
@@ -56,7 +56,12 @@ async function finish(run: Run, { numbers }: Survey) {
   if (run.record().rewritten) {
     await run.secrets.forgetRewrites();
   }
-  await run.save({ wasHeld: true, rewritten: false, gaveUp: false });
+  await run.save({
+    wasHeld: true,
+    rewritten: false,
+    gaveUp: false,
+    wasPorting: false,
+  });
   const confirmedBy = allIn(numbers, 'registered') ? 'router' : 'you';
   return closingStage(run.record(), confirmedBy);
 }
@@ -66,9 +71,9 @@ export async function configure(run: Run, job: Job): Promise<Stage> {
   let phase: 'first_wait' | 'rewriting' | 'last_wait' = 'first_wait';
   let rewrites = 0;
   let found: Survey | null = null;
-  const giveUp = async (stage: Stage) => {
+  const giveUp = async (silence?: Silence) => {
     await run.save({ gaveUp: true });
-    return stage;
+    return silentStage(run.record(), silence);
   };
   const rounds = ROUNDS_PER_NUMBER * job.line.accounts.length;
 
@@ -90,7 +95,7 @@ export async function configure(run: Run, job: Job): Promise<Stage> {
       } else if (rewrites > 0) {
         phase = 'last_wait';
       } else {
-        return giveUp({ name: 'not_registered', cause: 'unexplained' });
+        return giveUp();
       }
     } else {
       await run.save({ wasHeld: true, gaveUp: false });
@@ -107,8 +112,7 @@ export async function configure(run: Run, job: Job): Promise<Stage> {
       const analysis = await run.analysis.run({ signal: run.signal });
       const silence = await explainSilence(run, job.client, analysis);
       if (silence || phase === 'last_wait' || run.record().byHand) {
-        const cause = silence ?? { cause: 'unexplained' };
-        return giveUp({ name: 'not_registered', ...cause });
+        return giveUp(silence ?? undefined);
       }
       phase = 'rewriting';
     }

@@ -7,9 +7,9 @@ import { ApiError } from '../api/api';
 import { createQueue } from '../tasks';
 import { advance } from './advance';
 import { supportNotes } from './notes';
-import { fetchLandline } from './provider';
-import { readLandline, refreshFromProvider, type Verdict } from './reading';
-import { EMPTY_ROUTER, type LandlineRecord } from './record';
+import { fetchLandline, refreshFromProvider } from './provider';
+import { readLandline, type Verdict } from './reading';
+import { EMPTY_ROUTER, GUEST, type LandlineRecord } from './record';
 import {
   accountStage,
   type Consent,
@@ -101,7 +101,7 @@ export function createLandline(parts: LandlineParts): Landline {
   async function read(): ReturnType<Landline['read']> {
     const run = state.startRun(scope.signal);
     // An action under way has newer word from the provider than this would get.
-    if (actions === 0) {
+    if (actions === 0 && state.owner() !== GUEST) {
       await refreshFromProvider(run).catch(() => undefined);
     }
     const verdict = await readLandline(run);
@@ -213,7 +213,6 @@ export function createLandline(parts: LandlineParts): Landline {
       supportNotes(state.view.get(), state.record(), router.saved.get()),
     async sync() {
       if (actions === 0) {
-        await (state.holdsStranger() ? takeOver(state.erase) : null);
         await read();
       }
     },

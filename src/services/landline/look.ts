@@ -1,6 +1,6 @@
 import { normalizeSerial } from '../../../contract/landline';
 import { isRouterError, nullOn } from '../router/errors';
-import type { RouterClient } from '../router/types';
+import type { DiallingCodes, RouterClient } from '../router/types';
 import { findNumbers, type FoundNumber } from './numbers';
 import { isBlind, type LandlineRecord, type Line } from './record';
 import { Halt, type Run } from './run';
@@ -57,6 +57,19 @@ export async function listAccounts(run: Run, client: RouterClient | null) {
   return listing;
 }
 
+const codesByClient = new WeakMap<RouterClient, DiallingCodes | null>();
+
+/** Read once, so that polling takes one request. */
+async function ownCodes(client: RouterClient) {
+  if (!codesByClient.has(client)) {
+    codesByClient.set(
+      client,
+      await client.getDiallingCodes().catch(nullOn('unsupported')),
+    );
+  }
+  return codesByClient.get(client);
+}
+
 /** Compares the router's accounts with the contract's, and shows the result. */
 export async function survey(
   run: Run,
@@ -69,7 +82,7 @@ export async function survey(
   );
   const own =
     hasOtherSpellings && !(line.countryCode && line.areaCode)
-      ? await client.getDiallingCodes().catch(nullOn('unsupported'))
+      ? await ownCodes(client)
       : null;
   const numbers = findNumbers(line.accounts, accounts, {
     countryCode: line.countryCode || (own?.countryCode ?? ''),

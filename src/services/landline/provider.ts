@@ -25,12 +25,25 @@ function checked(answer: ProviderLandline) {
 export const fetchLandline = (call: Api, signal?: AbortSignal) =>
   call({ path: '/landline', reply: landlineSchema, signal }).then(checked);
 
-export async function noteAnswer(run: Run, answer: ProviderLandline) {
+async function noteAnswer(run: Run, answer: ProviderLandline) {
   await run.save(withAnswer(run.record(), answer));
   if (answer.status !== 'none') {
     await run.secrets.forgetCode();
   }
   return answer;
+}
+
+/** Null when the provider is silent; what it said last then stands. */
+export async function refreshFromProvider(run: Run) {
+  const answer = await fetchLandline(run.account.call, run.signal).catch(
+    error => {
+      if (error instanceof ApiError && error.retryable) {
+        return null;
+      }
+      throw error;
+    },
+  );
+  return answer && noteAnswer(run, answer);
 }
 
 /** Safe to repeat. Halts unless the provider accepts. */

@@ -1,8 +1,6 @@
-import { ApiError } from '../api/api';
 import { findRouter, listAccounts, serialFor, survey } from './look';
 import { allIn, inState } from './numbers';
-import { fetchLandline, noteAnswer } from './provider';
-import { GUEST, isBlind, type Line } from './record';
+import { isBlind, type Line } from './record';
 import { Halt, type Run } from './run';
 import { explainSilence } from './silence';
 import type { LandlineReading } from './types';
@@ -12,23 +10,6 @@ const RECENT_ANALYSIS_MS = 60_000;
 type WithoutNumbers<T> = T extends unknown ? Omit<T, 'numbers'> : never;
 export type Verdict = WithoutNumbers<LandlineReading>;
 
-export async function refreshFromProvider(run: Run) {
-  if (run.record().owner === GUEST) {
-    return;
-  }
-  try {
-    const answer = await fetchLandline(run.account.call, run.signal);
-    // An account without a landline leaves no trace on the phone.
-    if (answer.status !== 'none' || run.record().line) {
-      await noteAnswer(run, answer);
-    }
-  } catch (error) {
-    if (!(error instanceof ApiError)) {
-      throw error;
-    }
-  }
-}
-
 function recentAnalysis({ analysis, device }: Run) {
   const [latest] = analysis.history.get();
   const age = device.clock.now() - Date.parse(latest?.startedAt ?? '');
@@ -37,7 +18,7 @@ function recentAnalysis({ analysis, device }: Run) {
 
 async function askRouter(run: Run, line: Line): Promise<Verdict> {
   const client = await findRouter(run);
-  if (serialFor(client, run.record()) !== line.serial) {
+  if (client && serialFor(client, run.record()) !== line.serial) {
     run.saw(null);
     return { state: 'unreadable', reason: 'other_router' };
   }

@@ -48,6 +48,8 @@ export const recordSchema = object({
     .nullable()
     .defined(),
   line: lineSchema.nullable().defined(),
+  /** The provider once said that the number was still to be ported. */
+  wasPorting: boolean().required(),
   /** The serial that the owner agreed to move to. */
   moveTo: string().nullable().defined(),
   byHand: string()
@@ -88,6 +90,7 @@ export const blankRecord = (owner: string): LandlineRecord => ({
   codeSent: false,
   refusal: null,
   line: null,
+  wasPorting: false,
   moveTo: null,
   byHand: null,
   labelSerial: '',
@@ -129,6 +132,7 @@ export function withAnswer(
   return {
     ...record,
     line,
+    wasPorting: record.wasPorting || answer.status === 'pending',
     ...(line && { codeSent: false, refusal: null }),
     ...(setUpKey(line) !== setUpKey(record.line) && EMPTY_ROUTER),
   };

@@ -88,10 +88,6 @@ export function openState(parts: LandlineParts) {
     record,
     show,
     startRun,
-    /** Another account has left its record on this phone. */
-    holdsStranger: () =>
-      owner() !== GUEST &&
-      ![owner(), GUEST].includes(store.get()?.owner ?? GUEST),
     async erase() {
       latest = null;
       await forgetSecrets(device.keychain);

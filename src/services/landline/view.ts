@@ -6,6 +6,7 @@ import type {
   FactState,
   LandlineView,
   NumberView,
+  Silence,
   Stage,
   Status,
 } from './types';
@@ -17,6 +18,17 @@ export function portingOf(line: Line | null) {
   }
   const { startsOn, today } = line;
   return { startsOn, due: startsOn <= today, overdue: startsOn < today };
+}
+
+/** A number that stays silent after its porting date has not arrived. */
+export function silentStage(
+  { line, wasPorting }: LandlineRecord,
+  silence: Silence = { cause: 'unexplained' },
+): Stage {
+  const isLate = wasPorting && silence.cause === 'unexplained';
+  return isLate && line?.startsOn && line.startsOn < line.today
+    ? { name: 'porting', startsOn: line.startsOn, overdue: true }
+    : { name: 'not_registered', ...silence };
 }
 
 export const closingStage = (

@@ -6,6 +6,16 @@ import type { Write } from './plan';
 import type { Line } from './record';
 import { Halt, type Run, throwIfStopped } from './run';
 
+/** After these, the router has certainly not taken the write. */
+const NOT_TAKEN = [
+  'unreachable',
+  'timeout',
+  'busy',
+  'confirmation_needed',
+  'confirmation_busy',
+  'confirmation_blocked',
+] as const;
+
 export interface Job {
   client: RouterClient;
   line: Line;
@@ -85,8 +95,7 @@ export async function rewriteOnce(run: Run, job: Job, { number, slot }: Write) {
   run.show({ name: 'working', work: 'writing' });
   await attempt(run, job, () =>
     client.writePhone(slot, settings).catch(async error => {
-      // After any other failure the router has certainly not taken it.
-      if (!isRouterError(error, 'unconfirmed', 'not_applied')) {
+      if (isRouterError(error, ...NOT_TAKEN)) {
         await run.secrets.returnRewrite(line.serial, settings);
       }
       throw error;

@@ -1,0 +1,3 @@
+import { testInterruptions } from './testing/interruptions';
+
+testInterruptions(1);

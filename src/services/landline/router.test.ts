@@ -1,0 +1,338 @@
+import { instantTimings } from '../../../simulator/router';
+import {
+  entryFor,
+  HOUR_MS,
+  intercepting,
+  NEIGHBOUR,
+  passTestCall,
+  secondNumber,
+  stageReached,
+  withProvider,
+  writesTo,
+} from './testing/customer';
+
+const { clock, arrive, arriveActive, relaunch } = withProvider();
+const held = ({ home }) => home.router.state.phone.accounts;
+const hold = ({ home }, ...accounts) =>
+  home.router.update({ phone: { accounts } });
+beforeEach(() => clock.advance(HOUR_MS));
+
+describe('slots', () => {
+  test('several numbers fill the gaps between other numbers', async () => {
+    const app = await arrive({ more: [secondNumber()] });
+    const others = [NEIGHBOUR, { ...NEIGHBOUR, index: 2 }];
+    hold(app, ...others);
+    await app.sendCode();
+    expect(app.view().numbers.map(one => one.state)).toEqual([
+      'registered',
+      'registered',
+    ]);
+    expect(held(app).filter(({ index }) => index % 2 === 0)).toEqual(others);
+    expect(held(app)).toHaveLength(4);
+  });
+
+  test('none is written unless all fit', async () => {
+    const app = await arrive({ more: [secondNumber()] });
+    hold(
+      app,
+      ...Array.from({ length: 9 }, (_, index) => ({ ...NEIGHBOUR, index })),
+    );
+    await app.sendCode();
+    expect(app.stage()).toEqual({ name: 'no_free_slot', missing: 1 });
+    expect(writesTo(app.home)).toEqual([]);
+  });
+
+  test('a number registered in another spelling is left alone', async () => {
+    const app = await arrive({ contract: { area_code: '30' } });
+    const number = app.contract.phone_number.replace(/^0/, '+49');
+    hold(app, entryFor(app.contract, { number, username: 'provisioned' }));
+    await app.sendCode();
+    expect(app.view().status).toBe('active');
+    expect(writesTo(app.home)).toEqual([]);
+  });
+
+  test("the former provider's entry is replaced only when asked", async () => {
+    const app = await arrive();
+    const number = app.contract.phone_number;
+    hold(app, { ...NEIGHBOUR, index: 4, number });
+    await app.sendCode();
+    expect(app.view()).toMatchObject({
+      stage: { name: 'other_settings', numbers: [number] },
+      status: 'pending',
+    });
+    expect(writesTo(app.home)).toEqual([]);
+    await app.landline.replaceSettings();
+    expect(held(app)).toEqual([entryFor(app.contract, { index: 4 })]);
+  });
+
+  test.each([
+    [{}, []],
+    [
+      { country_code: '49', area_code: '30' },
+      ['X_AVM-DE_SetVoIPCommonAreaCode'],
+    ],
+  ])(
+    'dialling codes %j are set where they differ',
+    async (contract, actions) => {
+      const { home } = await arriveActive({ contract });
+      expect(writesTo(home, /SetVoIP/).map(call => call.action)).toEqual(
+        actions,
+      );
+    },
+  );
+
+  test('lost replies to writes duplicate nothing', async () => {
+    const app = await arriveActive({
+      contract: { area_code: '30' },
+      router: { faults: { loseWriteReplies: true } },
+    });
+    expect(writesTo(app.home, /AddVoIP/)).toHaveLength(1);
+  });
+});
+
+describe('the button', () => {
+  async function askedToPress(contract = {}) {
+    const app = await arrive({
+      contract,
+      router: { secondFactor: { mode: 'all_writes' } },
+    });
+    const asked = stageReached(app.landline, 'press_button');
+    const ended = app.sendCode();
+    return { ...app, asked: await asked, ended };
+  }
+  const request = ({ home }) => home.router.state.secondFactor.request;
+
+  test('guards the dialling codes too, and the slot is chosen after it', async () => {
+    const app = await askedToPress({ area_code: '30' });
+    expect(app.asked).toMatchObject({ byButton: true, dialCode: '*14048' });
+    expect(app.asked.deadline).toBeGreaterThan(app.home.clock.now());
+    expect(writesTo(app.home)).toEqual([]);
+    hold(app, NEIGHBOUR);
+    app.home.router.pressButton();
+    await app.ended;
+    expect(held(app)).toEqual([
+      NEIGHBOUR,
+      entryFor(app.contract, { index: 1 }),
+    ]);
+    expect(app.home.router.state.phone.areaCode).toBe('30');
+  });
+
+  test('a router swapped meanwhile gets nothing', async () => {
+    const app = await askedToPress();
+    app.home.router.update({ serial: '02005E1000AA' });
+    app.home.router.pressButton();
+    await app.ended;
+    expect(app.stage().name).toBe('router_unreachable');
+    expect(held(app)).toEqual([]);
+  });
+
+  test('cancelling and leaving both free the router', async () => {
+    const app = await askedToPress();
+    await app.landline.cancelConfirmation();
+    expect(app.stage()).toEqual({ name: 'not_confirmed', reason: 'cancelled' });
+    expect(request(app).state).toBe('stopped');
+    app.landline.resume();
+    await stageReached(app.landline, 'press_button');
+    await app.landline.pause();
+    expect(request(app).state).toBe('stopped');
+  });
+
+  test('expires', async () => {
+    const app = await askedToPress();
+    app.home.clock.advance(121_000);
+    await app.ended;
+    expect(app.stage()).toEqual({ name: 'not_confirmed', reason: 'expired' });
+  });
+
+  test.each(['busy', 'blocked'])('may be %s', async obstacle => {
+    const app = await arrive({
+      router: { secondFactor: { mode: 'all_writes', obstacle } },
+    });
+    await app.sendCode();
+    expect(app.stage()).toEqual({ name: 'not_confirmed', reason: obstacle });
+  });
+});
+
+describe('by hand', () => {
+  test.each(['refusePhoneWrites', 'ignoreWrites'])(
+    'after %s the router still has the last word',
+    async fault => {
+      const app = await arrive({ router: { faults: { [fault]: true } } });
+      await app.sendCode();
+      await app.landline.confirmEntered();
+      expect(app.view()).toMatchObject({
+        stage: { name: 'by_hand', reason: 'refused' },
+        facts: { settingsHeld: 'failed' },
+      });
+      const { accounts } = await app.landline.readSettings();
+      expect(accounts).toMatchObject([{ password: app.contract.sip_password }]);
+      hold(app, entryFor(app.contract));
+      await app.landline.confirmEntered();
+      expect(app.view().status).toBe('active');
+    },
+  );
+
+  test.each([
+    ['router_unsuitable', { kind: 'igd_only' }, []],
+    ['router_unreachable', {}, ['router_not_found']],
+  ])('from %s the test call decides', async (name, router, faults) => {
+    const app = await arrive({ router });
+    await app.home.setFaults(faults);
+    await app.landline.resume();
+    expect(app.stage().name).toBe(name);
+    await app.landline.setUpByHand('label-0001');
+    await app.sendCode();
+    expect(app.stage()).toEqual({
+      name: 'by_hand',
+      reason: 'not_configurable',
+    });
+    await app.landline.confirmEntered();
+    expect(app.view()).toMatchObject({
+      status: 'pending',
+      facts: { registered: 'unreadable' },
+    });
+    await passTestCall(app.landline);
+    expect(app.view()).toMatchObject({
+      status: 'active',
+      stage: { name: 'done', confirmedBy: 'you' },
+    });
+    expect(await app.landline.read()).toMatchObject({
+      state: 'confirmed_by_you',
+    });
+  });
+
+  test('old firmware is written to, and confirmed by the test call', async () => {
+    const app = await arrive({ router: { oldFirmware: true } });
+    await app.sendCode();
+    expect(app.view()).toMatchObject({
+      status: 'pending',
+      numbers: [{ state: 'held' }],
+    });
+    await passTestCall(app.landline);
+    expect(app.view()).toMatchObject({
+      status: 'active',
+      stage: { confirmedBy: 'you' },
+    });
+  });
+});
+
+describe('no registration', () => {
+  test('only the silent number is rewritten, and only once', async () => {
+    const app = await arrive({
+      more: [secondNumber()],
+      register: async ({ username }) => !username.startsWith('second'),
+    });
+    await app.sendCode();
+    expect(app.view()).toMatchObject({
+      stage: { name: 'not_registered', cause: 'unexplained' },
+      status: 'failed',
+    });
+    expect(app.view().numbers).toContainEqual({
+      number: app.contract.phone_number,
+      state: 'registered',
+    });
+    await (await relaunch(app)).landline.resume();
+    const users = writesTo(app.home).map(call => call.args.NewVoIPUsername);
+    expect(users.sort()).toEqual([
+      expect.stringMatching(/^second/),
+      users[0],
+      app.contract.sip_user,
+    ]);
+    expect(app.landline.supportNotes()).toMatch(
+      /030999\d+ not registered[^]*rewritten: once/,
+    );
+  });
+
+  test('the rewrite mends an old password, behind the button too', async () => {
+    const app = await arrive({
+      router: { secondFactor: { mode: 'all_writes' } },
+      register: async ({ password }) => password !== 'old',
+    });
+    hold(app, entryFor(app.contract, { password: 'old' }));
+    stageReached(app.landline, 'press_button').then(
+      app.home.router.pressButton,
+    );
+    await app.sendCode();
+    expect(app.view().status).toBe('active');
+    expect(writesTo(app.home)).toHaveLength(1);
+  });
+
+  test.each([
+    ['phone_outage', 'phone_outage'],
+    ['no_session', 'no_internet'],
+    ['no_route', 'no_internet'],
+  ])('%s is named, and nothing is rewritten', async (fault, cause) => {
+    const first = await arrive({ register: async () => false });
+    const app = await relaunch(
+      first,
+      intercepting(async (request, pass) => {
+        if (request.body?.includes('AddVoIPAccount')) {
+          await first.home.setFaults([fault]);
+        }
+        return pass();
+      }),
+    );
+    await app.landline.submitCode(first.contract.activation_code);
+    expect(app.stage()).toMatchObject({ name: 'not_registered', cause });
+    expect(writesTo(app.home)).toHaveLength(1);
+  });
+
+  test('a router that restarts meanwhile is waited for', async () => {
+    const app = await arrive({ router: { timings: { ...instantTimings, restartMs: 6000, registrationMs: 1000 } } });
+    stageReached(app.landline, 'registering').then(app.home.router.powerCycle);
+    await app.sendCode();
+    expect(app.view().status).toBe('active');
+    expect(writesTo(app.home)).toHaveLength(1);
+  });
+});
+
+describe('afterwards', () => {
+  test('the test call resumes at its step', async () => {
+    const app = await arrive();
+    await app.sendCode();
+    await app.landline.passTestStep('plug_in');
+    await app.landline.passTestStep('call_in');
+    const again = await relaunch(app);
+    await again.landline.resume();
+    expect(again.stage()).toEqual({ name: 'test_call', step: 'call_out' });
+  });
+
+  test('a new start is not active until the router says so', async () => {
+    const app = await relaunch(await arriveActive());
+    expect(app.view()).toMatchObject({ status: 'unchecked', reminder: null });
+    await app.home.setFaults(['provider_down']);
+    await app.landline.sync();
+    expect(app.view().status).toBe('active');
+    await app.home.setFaults(['no_wifi']);
+    expect(await app.landline.read()).toMatchObject({ state: 'unreadable' });
+    expect(app.view().status).toBe('unchecked');
+  });
+
+  test('a line that drops takes the success off the screen', async () => {
+    const app = await arriveActive();
+    await app.home.setFaults(['line_down']);
+    expect(await app.landline.read()).toMatchObject({
+      state: 'not_registered',
+      cause: 'no_internet',
+    });
+    expect(app.view()).toMatchObject({
+      status: 'failed',
+      stage: { name: 'not_registered' },
+    });
+  });
+
+  test('a reset router is restored only when asked', async () => {
+    const app = await arriveActive();
+    app.home.router.factoryReset();
+    await app.landline.sync();
+    expect(app.view().status).toBe('failed');
+    await app.landline.resume();
+    expect(app.stage().name).toBe('settings_lost');
+    expect(held(app)).toEqual([]);
+    await app.landline.restore();
+    expect(app.view()).toMatchObject({
+      status: 'active',
+      stage: { name: 'test_call' },
+    });
+  });
+});
