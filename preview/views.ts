@@ -1,4 +1,3 @@
-import type { CaughtMail } from '../simulator/mailbox';
 import type { HomeChange, HomeView } from './protocol';
 
 export const CONFIRMATIONS = ['off', 'button', 'busy', 'blocked'] as const;
@@ -31,7 +30,7 @@ export interface PreviewView extends HomeView {
   telephony: TelephonySwitches & { accounts: PhoneAccountView[] };
   letters: Letter[];
   /** The latest few, newest first. */
-  mails: CaughtMail[];
+  mails: { to: string; subject: string; text: string }[];
 }
 
 export interface TelephonyChange extends Partial<TelephonySwitches> {

@@ -40,8 +40,9 @@ export function Preview() {
             </h1>
             <p>
               The app and its server are real. The phone, router and line are
-              simulated on this computer. Pull the line, then tap “Check
-              connection”.
+              simulated on this computer. Continue without account, pull the
+              line and tap “Check connection”. Or sign in with a contract letter
+              and open the setup wizard.
             </p>
           </div>
           <button onClick={() => setDark(!dark)}>

@@ -54,7 +54,7 @@ export function CodeStep({ email, validForMinutes, onChangeAddress }: Props) {
         name="code"
         label={t('account.code.label')}
         hint={t('account.code.hint')}
-        icon="form-textbox-password"
+        icon="key-outline"
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={submit}

@@ -23,8 +23,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   }, [account, navigation]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
+    <SafeAreaView style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           contentContainerStyle={[pageStyle, styles.page]}
           keyboardShouldPersistTaps="handled"
@@ -42,20 +42,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           </Column>
           <SignInSteps onDone={enter} />
         </ScrollView>
-        {isGuest && (
-          <Column style={[pageStyle, styles.guest]}>
-            <Button
-              kind="outlined"
-              label={t('account.welcome.guest')}
-              onPress={enter}
-            />
-            <AppText size="caption" tone="secondary" centered>
-              {t('account.welcome.guestLine')}
-            </AppText>
-          </Column>
-        )}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+      {isGuest && (
+        <Column style={[pageStyle, styles.guest]}>
+          <Button
+            kind="outlined"
+            label={t('account.welcome.guest')}
+            onPress={enter}
+          />
+          <AppText size="caption" tone="secondary" centered>
+            {t('account.welcome.guestLine')}
+          </AppText>
+        </Column>
+      )}
+    </SafeAreaView>
   );
 }
 
