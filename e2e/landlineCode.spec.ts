@@ -7,6 +7,7 @@ import {
   activate,
   codeField,
   enterRouterPassword,
+  NEVER_REGISTERS,
   numbersIn,
   openLandline,
   QUICK_HOME,
@@ -14,6 +15,7 @@ import {
   sees,
   sendCode,
   text,
+  waitOut,
 } from './testing/landline';
 
 test.use({ homeOptions: QUICK_HOME });
@@ -215,6 +217,26 @@ test('a number that is still moving waits on Home, and is finished there', async
   await tap(page, /Your number is due to move/);
   await sees(page, 'Connect your phone');
   expect(numbersIn(home)).toEqual([contract.phone_number]);
+});
+
+test.describe('when the number has not arrived', () => {
+  test.use({ homeOptions: NEVER_REGISTERS });
+
+  test('an overdue move leads to Support', async ({ page, server, home }) => {
+    const contract = await activate(
+      { page, server, home },
+      { starts_on: day(9) },
+    );
+    await sees(page, /^Your number moves to us on/);
+    await server.addContract({ ...contract, starts_on: day(-3) });
+    await page.clock.install();
+    await page.reload();
+    await tap(page, /Your number is due to move/);
+    await waitOut(page, 'Your number’s move is late');
+    await shot(page, 'landline-overdue');
+    await tap(page, 'Tell Support');
+    await expect(text(page, day(-3))).toBeVisible();
+  });
 });
 
 test('a number moves to a new router only once the owner agrees', async ({

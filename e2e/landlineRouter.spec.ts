@@ -3,6 +3,7 @@ import { field, signIn } from './testing/account';
 import { mark, tap } from './testing/app';
 import {
   activate,
+  NEVER_REGISTERS,
   numbersIn,
   openLandline,
   passTestCall,
@@ -204,7 +205,7 @@ test('a phone outage is named as the reason for no registration', async ({
 });
 
 test.describe('when the phone service turns the router away', () => {
-  test.use({ homeOptions: { ...QUICK_HOME, register: async () => false } });
+  test.use({ homeOptions: NEVER_REGISTERS });
 
   test('no registration goes to Support, with facts and no secrets', async ({
     page,

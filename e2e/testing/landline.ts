@@ -13,6 +13,7 @@ interface World {
 }
 
 export const QUICK_HOME = { router: { timings: instantTimings } };
+export const NEVER_REGISTERS = { ...QUICK_HOME, register: async () => false };
 
 export const codeField = (page: Page) => field(page, 'Activation code');
 
