@@ -105,7 +105,11 @@ export const phoneInstructions = [
       ],
       'Open “Telephony”, “VoIP” or “SIP” and add a new number. Leave any other numbers as they are. If it asks for a provider, choose “Other”.',
       'Copy in the phone number, user name, password and registrar, which may be called “SIP server”. Fill in the proxy only if you were given one.',
-      'Save, and wait a minute for the number to show as “registered”. If it does not, compare the entries once, then ask Support. Many wrong tries can block the number.',
+      [
+        'Save. If the router asks you to confirm, briefly press one of its buttons.',
+        'router_button',
+      ],
+      'Wait a minute for the number to show as “registered”. If it does not, compare the entries once, then ask Support. Many wrong tries can block the number.',
       [
         'Plug the phone into “FON 1” or “TEL 1”. Make one call out, and have someone call you.',
         'phone_socket',
