@@ -8,7 +8,12 @@ import { htmlReply, spoil, xmlReply, type Reply } from './replies';
 import { servicesOf } from './services';
 import { openPorts, readBody } from './sockets';
 import { isRunning } from './state';
-import type { RouterCall, RouterOptions, SimulatedRouter } from './types';
+import type {
+  RouterCall,
+  RouterOptions,
+  RouterRequest,
+  SimulatedRouter,
+} from './types';
 
 export * from './state';
 export type * from './types';
@@ -34,8 +39,7 @@ export async function startRouter(
     }
   });
 
-  function route(request: IncomingMessage, body: string): Reply {
-    const { method, headers, url = '' } = request;
+  function route({ method, headers, url, body, tls }: RouterRequest): Reply {
     const context = { machine, state, tlsPort, arg: () => '' };
     const document = method === 'GET' && documentAt(url, context);
     if (document) {
@@ -45,7 +49,6 @@ export async function startRouter(
     if (method !== 'POST' || !service) {
       return htmlReply(404, '404 Not Found');
     }
-    const tls = request.socket.localPort === tlsPort;
     const misbehaviour = state.faults.soap;
     const { reply, call } = control(
       { service, headers, body, tls },
@@ -75,7 +78,9 @@ export async function startRouter(
       response.on('close', () => unansweredWhileOff.delete(response));
       return 'hang';
     }
-    return route(request, body);
+    const { method = '', headers, url = '' } = request;
+    const tls = request.socket.localPort === tlsPort;
+    return route({ method, headers, url, body, tls });
   }
 
   const { port, tlsPort, close } = await openPorts((request, response) => {
@@ -116,6 +121,10 @@ export async function startRouter(
     },
     get calls() {
       return copy(calls);
+    },
+    replyTo(request) {
+      machine.settle();
+      return isRunning(state) ? route(request) : 'hang';
     },
     update: patch => machine.update(patch),
     onChange: listener => machine.onChange(listener),

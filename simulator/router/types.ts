@@ -1,3 +1,5 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Reply } from './replies';
 import type {
   PhoneAccount,
   RouterEvent,
@@ -10,6 +12,15 @@ export interface RouterOptions {
   now?: () => number;
   /** Asks the registrar. Without one, nothing registers. */
   register?: (account: PhoneAccount) => Promise<boolean>;
+}
+
+export interface RouterRequest {
+  method: string;
+  /** The path. */
+  url: string;
+  headers: IncomingHttpHeaders;
+  body: string;
+  tls: boolean;
 }
 
 export interface RouterCall {
@@ -34,6 +45,8 @@ export interface SimulatedRouter {
   readonly state: RouterState;
   /** The latest 1,000, oldest first. */
   readonly calls: RouterCall[];
+  /** Answers without a socket, for tests that need a great many requests. */
+  replyTo(request: RouterRequest): Reply;
   update(patch: RouterPatch): void;
   /** Returns a function that unsubscribes. */
   onChange(listener: (event: RouterEvent) => void): () => void;

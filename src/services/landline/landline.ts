@@ -158,13 +158,17 @@ export function createLandline(parts: LandlineParts): Landline {
       });
     },
 
-    setUpByHand(labelSerial) {
+    async setUpByHand(labelSerial) {
       const from = stage();
+      if (from.name === 'working') {
+        return;
+      }
       const unseen = from.name === 'router_unreachable';
       const plain = unseen ? 'not_configurable' : 'chosen';
       return act(run =>
         run.save({
           byHand: from.name === 'router_unsuitable' ? from.reason : plain,
+          entered: false,
           labelSerial: normalizeSerial(labelSerial ?? run.record().labelSerial),
         }),
       );

@@ -1,3 +1,4 @@
+import type { RouterClient } from '../router/types';
 import { findRouter, listAccounts, serialFor, survey } from './look';
 import { allIn, inState } from './numbers';
 import { isBlind, type Line } from './record';
@@ -16,6 +17,22 @@ function recentAnalysis({ analysis, device }: Run) {
   return age < RECENT_ANALYSIS_MS ? latest : null;
 }
 
+/** An earlier test call counts only while nothing is known to be down. */
+async function takeOnTrust(
+  run: Run,
+  client: RouterClient | null,
+): Promise<Verdict> {
+  if (run.record().test !== 'passed') {
+    return { state: 'unfinished' };
+  }
+  const silence = await explainSilence(run, client, recentAnalysis(run));
+  if (!silence || silence.cause === 'unexplained') {
+    return { state: 'confirmed_by_you' };
+  }
+  run.saw(null);
+  return { state: 'not_registered', ...silence };
+}
+
 async function askRouter(run: Run, line: Line): Promise<Verdict> {
   const client = await findRouter(run);
   if (client && serialFor(client, run.record()) !== line.serial) {
@@ -23,13 +40,12 @@ async function askRouter(run: Run, line: Line): Promise<Verdict> {
     return { state: 'unreadable', reason: 'other_router' };
   }
   const listing = await listAccounts(run, client);
-  const { test, started, wasHeld } = run.record();
-  const onTrust = test === 'passed' ? 'confirmed_by_you' : 'unfinished';
+  const { started, wasHeld } = run.record();
   if (!client || !listing) {
     const blind = isBlind(run.record());
     run.saw(blind ? 'unreadable' : null);
     return blind
-      ? { state: onTrust }
+      ? takeOnTrust(run, client)
       : { state: 'unreadable', reason: 'router_unreachable' };
   }
   const { numbers } = await survey(run, client, line, listing);
@@ -40,7 +56,9 @@ async function askRouter(run: Run, line: Line): Promise<Verdict> {
     const silence = await explainSilence(run, client, recentAnalysis(run));
     return { state: 'not_registered', cause: 'unexplained', ...silence };
   }
-  return { state: allIn(numbers, 'registered') ? 'registered' : onTrust };
+  return allIn(numbers, 'registered')
+    ? { state: 'registered' }
+    : takeOnTrust(run, client);
 }
 
 /** Only reads. A router that cannot be asked withdraws its earlier word. */

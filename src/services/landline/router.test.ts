@@ -213,6 +213,9 @@ describe('by hand', () => {
       status: 'active',
       stage: { confirmedBy: 'you' },
     });
+    await app.home.setFaults(['line_down']);
+    expect(await app.landline.read()).toMatchObject({ cause: 'no_internet' });
+    expect(app.view().status).toBe('unchecked');
   });
 });
 
@@ -278,7 +281,11 @@ describe('no registration', () => {
   });
 
   test('a router that restarts meanwhile is waited for', async () => {
-    const app = await arrive({ router: { timings: { ...instantTimings, restartMs: 6000, registrationMs: 1000 } } });
+    const app = await arrive({
+      router: {
+        timings: { ...instantTimings, restartMs: 6000, registrationMs: 1000 },
+      },
+    });
     stageReached(app.landline, 'registering').then(app.home.router.powerCycle);
     await app.sendCode();
     expect(app.view().status).toBe('active');

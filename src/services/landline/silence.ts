@@ -13,7 +13,7 @@ const CONNECTION_CHECKS = ['line_sync', 'internet', 'dns'];
  */
 export async function explainSilence(
   run: Run,
-  client: RouterClient,
+  client: RouterClient | null,
   analysis: AnalysisRun | null | undefined,
 ): Promise<Silence | null> {
   const [lineDown, status] = await Promise.all([

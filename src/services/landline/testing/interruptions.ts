@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 import { createSimulatedDevice } from '../../../../simulator/device';
-import {
-  entryFor,
-  NEIGHBOUR,
-  secondNumber,
-  withProvider,
-} from './customer';
+import { entryFor, NEIGHBOUR, secondNumber, withProvider } from './customer';
 import { createMishaps } from './mishaps';
+import { wiredTo } from './wired';
 
 const RUNS = 250;
 const HOMES_AT_ONCE = 10;
@@ -27,6 +23,7 @@ const story = fc.record({
   areaCode: seldom,
   button: seldom,
   resetAtKill: seldom,
+  routerOverSockets: fc.nat(19).map(n => n === 0),
   mishaps: fc.array(
     fc.record({ after: fc.nat(39), kind: fc.constantFrom(...KINDS) }),
     { minLength: 1, maxLength: 3 },
@@ -117,21 +114,22 @@ export function testInterruptions(seed) {
     const { contract, request, memory, rows } = await prepare(place, plan);
     const mishaps = createMishaps(plan.mishaps);
     const violations = [];
-    const ours = () =>
-      home.router.state.phone.accounts.filter(({ index }) => index > 0);
+    let phoneNow = home.router.state.phone;
+    const ours = () => phoneNow.accounts.filter(({ index }) => index > 0);
     const writes = {};
     const stopWatching = home.router.onChange(({ type, index }) => {
       if (type === 'registration' && index > 0) {
         writes[index] = (writes[index] ?? 0) + 1;
       }
-      if (type === 'changed' && ours().length > rows.length) {
+      phoneNow = home.router.state.phone;
+      if (ours().length > rows.length) {
         violations.push('an account was duplicated');
       }
     });
 
     function watch({ view }) {
       const { status, stage } = view();
-      const { registrations } = home.router.state.phone;
+      const { registrations } = phoneNow;
       const registered = ours().filter(
         ({ index, registrar: host }) =>
           host === contract.sip_registrar && registrations[index]?.registeredAt,
@@ -157,7 +155,11 @@ export function testInterruptions(seed) {
     ) {
       if (!app) {
         life = mishaps.forLaunch();
-        const launched = await launch(home, memory, life.alter);
+        const launched = await launch(home, memory, device =>
+          life.alter(
+            plan.routerOverSockets ? device : wiredTo(home.router, device),
+          ),
+        );
         launched.landline.view.subscribe(() => watch(launched));
         watch((app = launched));
       }
