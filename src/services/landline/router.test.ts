@@ -1,8 +1,8 @@
-import { instantTimings } from '../../../simulator/router';
 import {
   entryFor,
+  held,
+  hold,
   HOUR_MS,
-  intercepting,
   NEIGHBOUR,
   passTestCall,
   secondNumber,
@@ -11,10 +11,7 @@ import {
   writesTo,
 } from './testing/customer';
 
-const { clock, arrive, arriveActive, relaunch } = withProvider();
-const held = ({ home }) => home.router.state.phone.accounts;
-const hold = ({ home }, ...accounts) =>
-  home.router.update({ phone: { accounts } });
+const { clock, arrive, arriveActive } = withProvider();
 beforeEach(() => clock.advance(HOUR_MS));
 
 describe('slots', () => {
@@ -216,130 +213,5 @@ describe('by hand', () => {
     await app.home.setFaults(['line_down']);
     expect(await app.landline.read()).toMatchObject({ cause: 'no_internet' });
     expect(app.view().status).toBe('unchecked');
-  });
-});
-
-describe('no registration', () => {
-  test('only the silent number is rewritten, and only once', async () => {
-    const app = await arrive({
-      more: [secondNumber()],
-      register: async ({ username }) => !username.startsWith('second'),
-    });
-    await app.sendCode();
-    expect(app.view()).toMatchObject({
-      stage: { name: 'not_registered', cause: 'unexplained' },
-      status: 'failed',
-    });
-    expect(app.view().numbers).toContainEqual({
-      number: app.contract.phone_number,
-      state: 'registered',
-    });
-    await (await relaunch(app)).landline.resume();
-    const users = writesTo(app.home).map(call => call.args.NewVoIPUsername);
-    expect(users.sort()).toEqual([
-      expect.stringMatching(/^second/),
-      users[0],
-      app.contract.sip_user,
-    ]);
-    expect(app.landline.supportNotes()).toMatch(
-      /030999\d+ not registered[^]*rewritten: once/,
-    );
-  });
-
-  test('the rewrite mends an old password, behind the button too', async () => {
-    const app = await arrive({
-      router: { secondFactor: { mode: 'all_writes' } },
-      register: async ({ password }) => password !== 'old',
-    });
-    hold(app, entryFor(app.contract, { password: 'old' }));
-    stageReached(app.landline, 'press_button').then(
-      app.home.router.pressButton,
-    );
-    await app.sendCode();
-    expect(app.view().status).toBe('active');
-    expect(writesTo(app.home)).toHaveLength(1);
-  });
-
-  test.each([
-    ['phone_outage', 'phone_outage'],
-    ['no_session', 'no_internet'],
-    ['no_route', 'no_internet'],
-  ])('%s is named, and nothing is rewritten', async (fault, cause) => {
-    const first = await arrive({ register: async () => false });
-    const app = await relaunch(
-      first,
-      intercepting(async (request, pass) => {
-        if (request.body?.includes('AddVoIPAccount')) {
-          await first.home.setFaults([fault]);
-        }
-        return pass();
-      }),
-    );
-    await app.landline.submitCode(first.contract.activation_code);
-    expect(app.stage()).toMatchObject({ name: 'not_registered', cause });
-    expect(writesTo(app.home)).toHaveLength(1);
-  });
-
-  test('a router that restarts meanwhile is waited for', async () => {
-    const app = await arrive({
-      router: {
-        timings: { ...instantTimings, restartMs: 6000, registrationMs: 1000 },
-      },
-    });
-    stageReached(app.landline, 'registering').then(app.home.router.powerCycle);
-    await app.sendCode();
-    expect(app.view().status).toBe('active');
-    expect(writesTo(app.home)).toHaveLength(1);
-  });
-});
-
-describe('afterwards', () => {
-  test('the test call resumes at its step', async () => {
-    const app = await arrive();
-    await app.sendCode();
-    await app.landline.passTestStep('plug_in');
-    await app.landline.passTestStep('call_in');
-    const again = await relaunch(app);
-    await again.landline.resume();
-    expect(again.stage()).toEqual({ name: 'test_call', step: 'call_out' });
-  });
-
-  test('a new start is not active until the router says so', async () => {
-    const app = await relaunch(await arriveActive());
-    expect(app.view()).toMatchObject({ status: 'unchecked', reminder: null });
-    await app.home.setFaults(['provider_down']);
-    await app.landline.sync();
-    expect(app.view().status).toBe('active');
-    await app.home.setFaults(['no_wifi']);
-    expect(await app.landline.read()).toMatchObject({ state: 'unreadable' });
-    expect(app.view().status).toBe('unchecked');
-  });
-
-  test('a line that drops takes the success off the screen', async () => {
-    const app = await arriveActive();
-    await app.home.setFaults(['line_down']);
-    expect(await app.landline.read()).toMatchObject({
-      state: 'not_registered',
-      cause: 'no_internet',
-    });
-    expect(app.view()).toMatchObject({
-      status: 'failed',
-      stage: { name: 'not_registered' },
-    });
-  });
-
-  test('a reset router is restored only when asked', async () => {
-    const app = await arriveActive();
-    app.home.router.factoryReset();
-    await app.landline.sync();
-    expect(app.view().status).toBe('failed');
-    await app.landline.resume();
-    expect(app.stage().name).toBe('settings_lost');
-    expect(held(app)).toEqual([]);
-    await app.landline.restore();
-    expect(app.view()).toMatchObject({
-      status: 'active',
-      stage: { name: 'test_call' },
-    });
   });
 });

@@ -22,10 +22,10 @@ test('no code, password or token is left readable anywhere', async () => {
     ...device,
     keyValues: {
       ...device.keyValues,
-      write: (key, value) => (
-        everSaved.push(value),
-        device.keyValues.write(key, value)
-      ),
+      write(key, value) {
+        everSaved.push(value);
+        return device.keyValues.write(key, value);
+      },
     },
   }));
   await app.landline.submitCode(contract.activation_code);

@@ -155,3 +155,7 @@ export const intercepting = send => device => ({
   ...device,
   send: request => send(request, () => device.send(request)),
 });
+
+export const held = ({ home }) => home.router.state.phone.accounts;
+export const hold = ({ home }, ...accounts) =>
+  home.router.update({ phone: { accounts } });
