@@ -1,24 +1,30 @@
 import { createInstance } from 'i18next';
+import account from './en/account.json';
 import analysis from './en/analysis.json';
 import common from './en/common.json';
 import fixes from './en/fixes.json';
 import help from './en/help.json';
 import home from './en/home.json';
+import landline from './en/landline.json';
 import more from './en/more.json';
 import problems from './en/problems.json';
 import router from './en/router.json';
 import support from './en/support.json';
+import wizard from './en/wizard.json';
 
 const english = {
+  account,
   analysis,
   common,
   fixes,
   help,
   home,
+  landline,
   more,
   problems,
   router,
   support,
+  wizard,
 };
 
 declare module 'i18next' {

@@ -8,6 +8,11 @@ export interface SupportContext {
 }
 
 export type Routes = {
+  Tabs: undefined;
+  Welcome: undefined;
+  /** Signs in and links the customer number as needed, then goes back. */
+  SignIn: undefined;
+
   HomeTab: undefined;
   HelpTab: undefined;
   RouterTab: undefined;
@@ -24,6 +29,8 @@ export type Routes = {
   Fix: { fixId: FixId };
   GuidedHelp: { topicId: string };
   Instruction: { instructionId: string };
+  SetupWizard: undefined;
+  Landline: undefined;
   ContactSupport: SupportContext | undefined;
 };
 

@@ -4,9 +4,11 @@ import { GuidedHelpScreen } from '../screens/help/GuidedHelpScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { InstructionScreen } from '../screens/help/InstructionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LandlineScreen } from '../screens/landline/LandlineScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { RouterScreen } from '../screens/router/RouterScreen';
 import { ContactSupportScreen } from '../screens/support/ContactSupportScreen';
+import { SetupWizardScreen } from '../screens/wizard/SetupWizardScreen';
 
 export const TABS = [
   { name: 'Home', screen: HomeScreen, label: 'home', icon: 'home-outline' },
@@ -32,5 +34,7 @@ export const SHARED_SCREENS = {
   Fix: FixScreen,
   GuidedHelp: GuidedHelpScreen,
   Instruction: InstructionScreen,
+  SetupWizard: SetupWizardScreen,
+  Landline: LandlineScreen,
   ContactSupport: ContactSupportScreen,
 };

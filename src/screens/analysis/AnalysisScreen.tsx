@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PageHeading, Screen } from '../../components/Screen';
 import { useAnalysisRun } from '../../hooks/useAnalysisRun';
 import { describeError } from '../../services/describeError';
+import { LandlineStateCard } from '../landline/LandlineStateCard';
 import { ChecksCard } from './ChecksCard';
 import { Summary } from './Summary';
 
@@ -43,6 +44,7 @@ export function AnalysisScreen() {
         />
       )}
       <ChecksCard run={run} />
+      {run?.finishedAt && <LandlineStateCard run={run} />}
     </Screen>
   );
 }

@@ -5,7 +5,9 @@ import { PageHeading, Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { LandlineResumeCard } from '../landline/LandlineResumeCard';
 import { StatusCard } from './StatusCard';
+import { Tiles } from './Tiles';
 
 function partOfDay(now: number) {
   const hour = new Date(now).getHours();
@@ -36,6 +38,8 @@ export function HomeScreen() {
         </Notice>
       )}
       <StatusCard />
+      <LandlineResumeCard />
+      <Tiles />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { THEME_CHOICES } from '../../services/preferences';
+import { AccountRows } from '../account/AccountRows';
 
 export function MoreScreen() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const chooseTheme = useAction(theme.set);
   return (
     <Screen title={t('more.title')}>
+      <AccountRows />
       <Card title={t('more.theme.title')}>
         <Choices
           label={t('more.theme.title')}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Tappable } from '../../components/Tappable';
+
+const TILES = [{ route: 'SetupWizard', icon: 'auto-fix' }] as const;
+
+export function Tiles() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card title={t('home.tiles.title')}>
+      <Row top gap={8} style={styles.row}>
+        {TILES.map(({ route, icon }) => (
+          <Tappable
+            key={route}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tile}
+          >
+            <IconCircle name={icon} />
+            <AppText size="small" strong centered>
+              {t(`home.tiles.${route}`)}
+            </AppText>
+          </Tappable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
+  tile: { flexGrow: 1, flexBasis: 72, alignItems: 'center', gap: 8 },
+});
