@@ -1,5 +1,8 @@
+import type { Download } from './download';
 import type { SendRequest } from './http';
 import type { Network } from './network';
+import type { Passkeys } from './passkeys';
+import type { OpenSocket } from './socket';
 import type { PromptToJoin } from './wifi';
 
 export interface Clock {
@@ -62,14 +65,21 @@ export interface Clipboard {
   copy(text: string): Promise<void>;
 }
 
+/** Shows the system's share sheet. Cancelling it is no error. */
+export type ShareText = (text: string) => Promise<void>;
+
 /** All that services may use of the phone. */
 export interface Device {
   send: SendRequest;
+  openSocket: OpenSocket;
+  download: Download;
   network: Network;
   promptToJoin: PromptToJoin;
   permissions: Permissions;
   camera: Camera;
   clipboard: Clipboard;
+  share: ShareText;
+  passkeys: Passkeys;
   keychain: Keychain;
   keyValues: KeyValueStore;
   system: System;
