@@ -52,6 +52,10 @@ const signInCodeField = () =>
       );
     });
 
+/** Random, from the app. With the same one, a sign-in may be repeated briefly. */
+export const attemptIdField = () =>
+  idField().min(16, 'Use at least 16 random characters.');
+
 /** POST /auth/otp/request */
 export const codeRequestSchema = object({ email: emailField() });
 export type CodeRequest = InferType<typeof codeRequestSchema>;
@@ -61,6 +65,7 @@ export const codeSentSchema = object({ validForMinutes: number().required() });
 export const codeVerificationSchema = object({
   email: emailField(),
   code: signInCodeField(),
+  attemptId: attemptIdField(),
 });
 export type CodeVerification = InferType<typeof codeVerificationSchema>;
 export const sessionSchema = object({ token: string().required() });
