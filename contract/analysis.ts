@@ -50,6 +50,8 @@ export const analysisFactsSchema = object({
     .defined(),
   /** An outage is reported for some postcodes, and the customer's is unknown. */
   postcodeNeeded: boolean().required(),
+  /** Set when the outage check's result depends on it. */
+  postcodeUsed: textField(20).nullable(),
 });
 export type AnalysisFacts = InferType<typeof analysisFactsSchema>;
 

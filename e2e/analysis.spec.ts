@@ -78,6 +78,9 @@ test('an outage in some areas asks for the postcode once', async ({
   await home.setFaults(['local_outage']);
   await checkConnection(page);
   await shot(page, 'analysis-postcode');
+  await page.getByLabel('Postcode').fill('10151');
+  await tap(page, 'Check my area');
+  await page.getByRole('link', { name: 'Not 10151? Change postcode' }).click();
   await page.getByLabel('Postcode').fill('10 115 ');
   await tap(page, 'Check my area');
   await expect(heading(page, problems.outage.title)).toBeVisible();

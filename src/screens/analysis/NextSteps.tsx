@@ -5,7 +5,8 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { hasProblem, type Problem } from '../../services/analysis/problems';
+import type { Problem } from '../../services/analysis/problems';
+import { hasProblem } from '../../services/analysis/readRun';
 
 interface Props {
   run: AnalysisRun;
@@ -38,12 +39,18 @@ export function NextSteps({ run, problem, onCheckAgain }: Props) {
 
   const { code, autoFixId: fixId, instructionId, topicId } = problem;
   const { missingPermission } = run.facts;
+  const guidedHelp = topicId !== null && {
+    label: t('analysis.actions.guidedHelp'),
+    onPress: () => navigation.navigate('GuidedHelp', { topicId }),
+  };
   const steps: Step[] = [
     problem.needsSupport && support,
     fixId && {
       label: t('analysis.actions.fix'),
       onPress: () => navigation.navigate('Fix', { fixId }),
     },
+    // Worth asking before a restart: the phone itself may be at fault.
+    fixId && guidedHelp,
     code === 'permission_denied' &&
       missingPermission === 'location' && {
         label: t('analysis.actions.withoutLocation'),
@@ -69,10 +76,11 @@ export function NextSteps({ run, problem, onCheckAgain }: Props) {
       label: t('analysis.actions.newRouter'),
       onPress: thenCheck(() => router.find().then(router.adopt)),
     },
-    topicId !== null && {
-      label: t('analysis.actions.guidedHelp'),
-      onPress: () => navigation.navigate('GuidedHelp', { topicId }),
+    code === 'router_not_found' && {
+      label: t('analysis.actions.routerAddress'),
+      onPress: () => navigation.navigate('RouterTab'),
     },
+    !fixId && guidedHelp,
     !problem.needsSupport && support,
   ];
 

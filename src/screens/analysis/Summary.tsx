@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { AnalysisRun } from '../../../contract/analysis';
@@ -8,6 +8,8 @@ import { IconCircle } from '../../components/Icon';
 import { Column, Fill, Row } from '../../components/Layout';
 import { OVERALL_LOOK } from '../../components/overallLook';
 import { StatusPill } from '../../components/StatusPill';
+import { TextLink } from '../../components/TextLink';
+import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { headlineOf, remarksOn } from '../../services/analysis/headline';
 import { describeProblem } from '../../services/analysis/problems';
@@ -22,7 +24,11 @@ interface Props {
 /** One cause, whose side it is on, and the next step. */
 export function Summary({ run, onCheckAgain }: Props) {
   const { t } = useTranslation();
-  const { fixes } = useServices();
+  const { fixes, account } = useServices();
+  const [changing, setChanging] = useState(false);
+  const asksPostcode = run.facts.postcodeNeeded || changing;
+  const contractPostcode = useObserved(account.current)?.postcode;
+  const typedPostcode = !contractPostcode && run.facts.postcodeUsed;
   const { icon, tone } = OVERALL_LOOK[run.overall];
   const { title, explanation } = headlineOf(run);
   const problem = run.cause && describeProblem(run.cause, run, fixes.failed());
@@ -34,6 +40,7 @@ export function Summary({ run, onCheckAgain }: Props) {
 
   return (
     <>
+      {asksPostcode && <PostcodeCard onSaved={onCheckAgain} />}
       <Card>
         <Column role="status">
           <Row gap={14}>
@@ -58,9 +65,14 @@ export function Summary({ run, onCheckAgain }: Props) {
             </AppText>
           ))}
         </Column>
+        {typedPostcode && !changing ? (
+          <TextLink
+            label={t('analysis.postcode.change', { postcode: typedPostcode })}
+            onPress={() => setChanging(true)}
+          />
+        ) : null}
         <NextSteps run={run} problem={problem} onCheckAgain={onCheckAgain} />
       </Card>
-      {run.facts.postcodeNeeded && <PostcodeCard onSaved={onCheckAgain} />}
     </>
   );
 }

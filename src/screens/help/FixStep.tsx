@@ -6,6 +6,8 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
+import { rulesOutFixes } from '../../services/analysis/problems';
+import { recentRun } from '../../services/help/evidence';
 import { type ActionStepProps, DidItWork, SkipAction } from './DidItWork';
 
 export function FixStep({
@@ -14,7 +16,7 @@ export function FixStep({
 }: ActionStepProps & { fixId: FixId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fixes } = useServices();
+  const { fixes, analysis, device } = useServices();
   const [opened, setOpened] = useState(false);
   if (opened) {
     return (
@@ -24,12 +26,19 @@ export function FixStep({
       </Column>
     );
   }
-  if (fixes.failed().includes(fixId)) {
-    const label = t('help.notes.alreadyFailed');
+  const run = recentRun({
+    runs: analysis.history.get(),
+    now: device.clock.now(),
+  });
+  const obstacle = fixes.failed().includes(fixId)
+    ? 'alreadyFailed'
+    : run && rulesOutFixes(run) && 'ruledOut';
+  if (obstacle) {
+    const label = t(`help.notes.${obstacle}`);
     return (
       <Column>
         <Notice
-          text={t('help.fix.alreadyFailed', { fix: t(`help.fix.${fixId}`) })}
+          text={t(`help.fix.${obstacle}`, { fix: t(`help.fix.${fixId}`) })}
         />
         <Button
           label={t('common.continue')}

@@ -1,7 +1,7 @@
 import type { AnalysisRun } from '../../../contract/analysis';
 import type { ProgressState } from '../../components/ProgressRow';
 import { t } from '../../i18n';
-import { resultOf } from '../../services/help/evidence';
+import { resultOf } from '../../services/analysis/readRun';
 import type { LandlineReading } from '../../services/landline/types';
 
 interface Look {

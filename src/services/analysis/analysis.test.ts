@@ -1,6 +1,8 @@
 import { analysisRunSchema } from '../../../contract/analysis';
 import { PROBLEM_CODES } from '../../../contract/problems';
 import { startWorld } from '../../../testing/world';
+import { createServices } from '..';
+import { provider } from '../../config/provider';
 import { describeProblem } from './problems';
 
 let world;
@@ -211,4 +213,47 @@ test('a fault shows before the run ends, and replaces an older OK on cancel', as
     cause: 'line_down',
     finishedAt: null,
   });
+});
+
+/** The analysis on a phone where some requests get another answer. */
+async function analyseWhere(faults, isAffected, answer) {
+  await appWith(faults);
+  const { device } = await world.launchApp();
+  const send = async request =>
+    isAffected(request.url) ? answer : device.send(request);
+  return (await createServices({ ...device, send }, provider)).analysis.run();
+}
+
+test.each([
+  ['the large probe', /size=large/, '+++--+'],
+  ['the probe by name', /\.probe\./, '++++-+'],
+])('a busy server on %s is not blamed on the home', async (_, url, marks) => {
+  const busy = { failure: null, status: 503, headers: {}, body: '' };
+  expect(marksOf(await analyseWhere([], to => url.test(to), busy))).toBe(marks);
+});
+
+test.each([
+  [[], null],
+  [['large_transfers_stall'], 'large_transfers_stall'],
+])('with bare addresses blocked, %j gives %s', async (faults, cause) => {
+  const run = await analyseWhere(
+    faults,
+    url => url.startsWith(provider.probeAddressUrl),
+    { failure: 'unreachable' },
+  );
+  expect(run.cause).toBe(cause);
+});
+
+test('a silent server is not blamed on the modem', async () => {
+  const run = await analyse(['provider_down'], { router: { kind: 'modem' } });
+  expect(describeProblem(run.cause, run).instructionId).toBe('no_route');
+});
+
+test('a router that has answered at home is missed again', async () => {
+  const { analysis } = await appWith(['router_not_found']);
+  await analysis.confirmHomeWifi();
+  await world.home.setFaults([]);
+  await analysis.run();
+  await world.home.setFaults(['router_not_found']);
+  expect((await analysis.run()).cause).toBe('router_not_found');
 });

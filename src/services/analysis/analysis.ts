@@ -7,6 +7,7 @@ import { createObservable, type Observable } from '../observable';
 import type { Storage } from '../storage/storage';
 import { createHomeWifi } from './homeWifi';
 import type { ObserverParts } from './observe';
+import { ranAtHome } from './readRun';
 import { runAnalysis, type RunOptions } from './runAnalysis';
 
 const RUNS_KEPT = 20;
@@ -33,7 +34,11 @@ export function createAnalysis(
   function remember(run: AnalysisRun) {
     history.set([run, ...history.get()].slice(0, RUNS_KEPT));
     // On a full disk the result still counts until the app closes.
-    return savedRuns.set(history.get()).catch(() => undefined);
+    return Promise.allSettled([
+      savedRuns.set(history.get()),
+      // A router that answers here after all is missed when it stops.
+      ranAtHome(run) && homeWifi.forget(),
+    ]);
   }
 
   return {
@@ -41,6 +46,15 @@ export function createAnalysis(
     history: history as Observable<AnalysisRun[]>,
     postcode,
     confirmHomeWifi: homeWifi.confirmCurrent,
+
+    async clear() {
+      await Promise.all([
+        savedRuns.reset(),
+        homeWifi.forget(),
+        postcode.reset(),
+      ]);
+      history.set([]);
+    },
 
     async run({ signal, onProgress }: RunOptions = {}) {
       let unfinished: AnalysisRun | undefined;

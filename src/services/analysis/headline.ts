@@ -1,6 +1,7 @@
 import type { AnalysisRun } from '../../../contract/analysis';
 import { t } from '../../i18n';
-import { describeProblem, hasProblem, type Problem } from './problems';
+import { describeProblem, type Problem } from './problems';
+import { hasProblem, resultOf } from './readRun';
 
 /** A run's result in one line and one explanation. */
 export function headlineOf(run: AnalysisRun) {
@@ -23,9 +24,7 @@ export function remarksOn(run: AnalysisRun, problem: Problem | null) {
     return [];
   }
   const { code } = problem;
-  const namesResolve = run.checks.some(
-    check => check.code === 'dns' && check.result === 'pass',
-  );
+  const namesResolve = resultOf(run, 'dns') === 'pass';
   return [
     TOLD_BY_THEIR_CHECK.includes(code) &&
       run.checks.find(check => check.problemCode === code)?.detail,
@@ -35,6 +34,9 @@ export function remarksOn(run: AnalysisRun, problem: Problem | null) {
     code !== 'other_router' &&
       hasProblem(run, 'other_router') &&
       t('analysis.summary.otherRouter'),
+    problem.instructionId === 'no_route' &&
+      run.facts.lineKind === 'modem' &&
+      t('analysis.summary.modemLights'),
     problem.fixesExhausted && t('analysis.summary.fixesExhausted'),
   ].filter(remark => typeof remark === 'string');
 }

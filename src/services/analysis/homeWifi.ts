@@ -22,6 +22,7 @@ export function createHomeWifi(network: Network, storage: Storage) {
     initial: null,
   });
   return {
+    forget: confirmed.reset,
     async confirmCurrent() {
       const { wifi } = await network.read();
       if (wifi) {

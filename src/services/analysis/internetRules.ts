@@ -7,28 +7,28 @@ const SLOW_MS = 1000;
 
 export const internetRule: Rule = seen => {
   const { byAddress, byName, large } = seen;
-  if (!byAddress) {
-    return undefined;
-  }
-  if (byAddress.value === 'echoed') {
-    if (!large) {
-      return undefined;
-    }
-    // On a slow connection, a late large reply says nothing about its size.
-    return large.value !== 'echoed' && byAddress.durationMs <= SLOW_MS
-      ? verdictsOn(large).fail(
-          'large_transfers_stall',
-          t('analysis.internet.largeStalls'),
-        )
-      : reachable(Math.max(byAddress.durationMs, large.durationMs));
-  }
   // Some networks block bare addresses; an echo by name proves as much.
-  if (!byName) {
+  const small = byAddress?.value === 'echoed' ? byAddress : byName;
+  if (!byAddress || !small) {
     return undefined;
   }
-  return byName.value === 'echoed'
-    ? reachable(byName.durationMs)
-    : unreachable(seen, byAddress);
+  if (small.value !== 'echoed') {
+    return unreachable(seen, byAddress);
+  }
+  if (!large) {
+    return undefined;
+  }
+  if (large.value === 'echoed') {
+    return reachable(Math.max(small.durationMs, large.durationMs));
+  }
+  // On a slow connection, a late large reply says nothing about its size.
+  if (small.durationMs > SLOW_MS) {
+    return reachable(small.durationMs);
+  }
+  const { fail, skip } = verdictsOn(large);
+  return large.value === 'busy'
+    ? skip(null, t('analysis.serverBusy'))
+    : fail('large_transfers_stall', t('analysis.internet.largeStalls'));
 };
 
 function reachable(durationMs: number) {
@@ -65,13 +65,15 @@ export const dnsRule: Rule = ({ byAddress, byName }) => {
     return undefined;
   }
   const { pass, warn, fail, skip } = verdictsOn(byName);
-  // Both probes travel the same way, so their difference is the look-up.
   const travelMs =
     byAddress.value === 'echoed' ? byAddress.durationMs : byName.durationMs;
-  const lookupMs = byName.durationMs - travelMs;
+  // A slow way has its own warning, and is not held against the look-up.
+  const lookupMs = byName.durationMs - (travelMs > SLOW_MS ? travelMs : 0);
   switch (byName.value) {
     case 'not_run':
       return skip(null, t('analysis.dns.notOverWifi'));
+    case 'busy':
+      return skip(null, t('analysis.serverBusy'));
     case 'foreign':
       return fail('dns_hijacked', t('analysis.dns.hijacked'));
     case 'echoed':

@@ -18,7 +18,7 @@ const recordOr = (fields, ...others) =>
 const timed = value =>
   fc.record({ value, durationMs: mostly(40, 40, 40, 1001, 2500, 4500, 5000) });
 const probe = (...more) =>
-  timed(mostly('echoed', 'foreign', 'failed', 'timeout', ...more));
+  timed(mostly('echoed', 'foreign', 'busy', 'failed', 'timeout', ...more));
 const notice = (service, ...postcodes) => ({
   service,
   postcodes,
@@ -66,6 +66,7 @@ const observations = fc.record({
       'unreadable',
     ),
   ),
+  estimatedSignalDbm: mostly(null, -55, -80),
   byAddress: probe(),
   large: probe(),
   byName: probe('not_run'),
@@ -97,8 +98,13 @@ test('it is OK only when everything was seen to work', () => {
     const clean = checks.every(c => c.result === 'pass' && !c.problemCode);
     expect(overall === 'ok').toBe(clean);
     const proven =
+      clean &&
       seen.line.value.link === 'up' &&
       seen.byName.value === 'echoed' &&
+      seen.byName.durationMs <= 1000 &&
+      seen.large.value === 'echoed' &&
+      (seen.phone.value.wifi.signalDbm ?? seen.estimatedSignalDbm ?? 0) >=
+        -70 &&
       seen.status.value.outage === false &&
       cause === null;
     expect(clean && !proven).toBe(false);

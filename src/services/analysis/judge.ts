@@ -15,7 +15,7 @@ import {
   missingPermission,
   type Observations,
 } from './observations';
-import { needsPostcode, outageRule } from './outageRule';
+import { needsPostcode, outageRule, postcodeUsed } from './outageRule';
 import { type Rule, skipped, type Verdict } from './verdict';
 
 export type Findings = Pick<
@@ -128,5 +128,6 @@ function factsOf(seen: Observations): AnalysisFacts {
     signalDbm: seen.phone?.value.wifi?.signalDbm ?? null,
     missingPermission: missingPermission(seen),
     postcodeNeeded: needsPostcode(seen),
+    postcodeUsed: postcodeUsed(seen),
   };
 }

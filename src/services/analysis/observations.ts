@@ -8,8 +8,8 @@ export interface Timed<T> {
   durationMs: number;
 }
 
-/** `foreign`: something answered, but not our server. */
-export type ProbeOutcome = 'echoed' | 'foreign' | 'failed' | 'timeout';
+/** `foreign`: another page answered. `busy`: an error page, perhaps our own. */
+export type ProbeOutcome = 'echoed' | 'foreign' | 'busy' | 'failed' | 'timeout';
 
 export interface PhoneObservation {
   wifi: WifiLink | null;
@@ -34,6 +34,7 @@ export interface Observations {
   /** The router's reading, asked for where the phone has none. */
   estimatedSignalDbm?: number | null;
   byAddress?: Timed<ProbeOutcome>;
+  /** Sent the way that a small probe got through. */
   large?: Timed<ProbeOutcome>;
   /** `not_run`: the look-up could not be kept off mobile data. */
   byName?: Timed<ProbeOutcome | 'not_run'>;

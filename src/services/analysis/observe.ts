@@ -93,15 +93,33 @@ export async function observe(
     report({ line: lineSeen, estimatedSignalDbm });
   }
 
-  async function observeName(overMobile: boolean, status: Promise<void>) {
+  async function askByName(overMobile: boolean, status: Promise<void>) {
     const ask = () => askServer(addresses.probeUrl, 'small');
     if (!overMobile) {
-      return report({ byName: await ask() });
+      return ask();
     }
     // Binding takes the whole app off mobile data, which the status call needs.
     await status;
     const bound = signal.aborted ? null : await network.whileBoundToWifi(ask);
-    report({ byName: bound ?? { value: 'not_run', durationMs: 0 } });
+    return bound ?? ({ value: 'not_run', durationMs: 0 } as const);
+  }
+
+  async function observeInternet(overMobile: boolean, status: Promise<void>) {
+    const small = askServer(addresses.probeAddressUrl, 'small');
+    const large = askServer(addresses.probeAddressUrl, 'large');
+    const named = askByName(overMobile, status);
+    async function observeLarge() {
+      if ((await small).value === 'echoed') {
+        report({ large: await large });
+      } else if ((await named).value === 'echoed') {
+        report({ large: await askServer(addresses.probeUrl, 'large') });
+      }
+    }
+    await Promise.all([
+      small.then(byAddress => report({ byAddress })),
+      named.then(byName => report({ byName })),
+      observeLarge(),
+    ]);
   }
 
   async function observeHome(status: Promise<void>) {
@@ -113,13 +131,7 @@ export async function observe(
     const probes = usable
       ? [
           missingPermission ? null : observeRouter(wifi),
-          askServer(addresses.probeAddressUrl, 'small').then(byAddress =>
-            report({ byAddress }),
-          ),
-          askServer(addresses.probeAddressUrl, 'large').then(large =>
-            report({ large }),
-          ),
-          observeName(namesResolveOverMobile, status),
+          observeInternet(namesResolveOverMobile, status),
         ]
       : [];
     const value = { wifi, missingPermission, onConfirmedHomeWifi } as const;

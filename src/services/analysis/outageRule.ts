@@ -11,7 +11,11 @@ export const needsPostcode = ({ status, postcode }: Observations) =>
   typeof status?.value === 'object' &&
   findOutage(status.value, 'internet', postcode) === 'postcode_needed';
 
-export const outageRule: Rule = ({ status, postcode }) => {
+export const postcodeUsed = (seen: Observations) =>
+  needsPostcode({ ...seen, postcode: null }) ? seen.postcode : null;
+
+export const outageRule: Rule = seen => {
+  const { status, postcode } = seen;
   if (!status) {
     return undefined;
   }
@@ -35,5 +39,9 @@ export const outageRule: Rule = ({ status, postcode }) => {
   const seconds = inSeconds(status.durationMs);
   return status.durationMs > SLOW_STATUS_MS
     ? warn('status_slow', t('analysis.outage.slow', { time, seconds }))
-    : pass(t('analysis.outage.none', { time }));
+    : pass(
+        postcodeUsed(seen)
+          ? t('analysis.outage.noneAt', { time, postcode })
+          : t('analysis.outage.none', { time }),
+      );
 };

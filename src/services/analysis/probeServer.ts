@@ -35,9 +35,8 @@ export async function probeServer(
   if (result.status === 200 && result.body === probeReply(nonce, size)) {
     return 'echoed';
   }
-  // An error page may come from our own overloaded server: that is no portal.
   const serverTrouble =
     result.status === 429 ||
     (result.status >= 500 && result.status !== NETWORK_LOGIN_REQUIRED);
-  return serverTrouble ? 'failed' : 'foreign';
+  return serverTrouble ? 'busy' : 'foreign';
 }

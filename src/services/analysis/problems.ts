@@ -5,6 +5,7 @@ import type {
   ProblemCode,
 } from '../../../contract/problems';
 import { t } from '../../i18n';
+import { hasProblem, resultOf } from './readRun';
 
 export type Side = 'phone' | 'home' | 'provider' | 'unknown';
 
@@ -21,9 +22,6 @@ interface Remedy {
   /** Default: the instruction named after the problem. */
   instruction?(context: Context): LinkedInstructionId | false;
 }
-
-export const hasProblem = ({ checks }: Context, problem: ProblemCode) =>
-  checks.some(check => check.problemCode === problem);
 
 const behindModem = ({ facts }: Context) =>
   facts.lineKind === 'modem' && 'modem_lights';
@@ -59,7 +57,8 @@ const REMEDIES: Record<ProblemCode, Remedy> = {
     instruction: context =>
       context.facts.routerModel === null && !context.facts.missingPermission
         ? 'router_lights'
-        : behindModem(context),
+        : // With our server silent every way, the modem is one suspect of two.
+          !hasProblem(context, 'status_unreachable') && behindModem(context),
   },
   large_transfers_stall: { side: 'unknown', fixes: ['reconnect'] },
   slow_internet: { side: 'unknown' },
@@ -87,13 +86,19 @@ export interface Problem {
   fixesExhausted: boolean;
 }
 
+/** No reconnect or restart can help, or be carried out, after such a run. */
+export const rulesOutFixes = (run: Context) =>
+  run.facts.postcodeNeeded ||
+  (run.facts.routerModel !== null && !run.facts.routerConfigurable) ||
+  hasProblem(run, 'other_router', 'outage', 'cable_break', 'account_blocked');
+
 export function describeProblem(
   code: ProblemCode,
   context: Context,
   failedFixes: FixId[] = [],
 ): Problem {
   const remedy = REMEDIES[code];
-  const { side, fixes = [] } = remedy;
+  const { fixes = [] } = remedy;
   const untried = fixes.filter(fix => !failedFixes.includes(fix));
   const fixesExhausted = fixes.length > 0 && untried.length === 0;
   const instructionId = remedy.instruction?.(context) || code;
@@ -103,14 +108,16 @@ export function describeProblem(
       : code;
   const mayFix =
     context.facts.routerConfigurable &&
-    !hasProblem(context, 'other_router') &&
-    !hasProblem(context, 'outage') &&
+    !rulesOutFixes(context) &&
     instructionId !== 'modem_lights';
   return {
     code,
     title: t(`problems.${wording}.title`),
     explanation: t(`problems.${wording}.explanation`),
-    side,
+    side:
+      code === 'line_down' && resultOf(context, 'outage') !== 'pass'
+        ? 'unknown'
+        : remedy.side,
     instructionId,
     autoFixId: (mayFix && untried[0]) || null,
     topicId: remedy.topicId ?? null,

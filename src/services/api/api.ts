@@ -53,21 +53,23 @@ export function createApi(send: SendRequest, serverUrl: string): Api {
     }
     const { status } = result;
     if (status >= 200 && status < 300) {
-      return parse(result.body, reply, status);
+      const value = parse(result.body, reply);
+      if (value === undefined) {
+        throw new ApiError('bad_reply', status);
+      }
+      return value;
     }
-    if (status >= 500) {
-      throw new ApiError('server_error', status);
-    }
-    // A portal's error page is no refusal by our server, so it fails to parse.
-    const refusal = parse(result.body, refusalSchema, status);
-    throw new ApiError('refused', status, refusal);
+    // A proxy's or portal's error page is no refusal by our server.
+    const refusal = parse(result.body, refusalSchema);
+    const kind = refusal ? 'refused' : 'bad_reply';
+    throw new ApiError(status >= 500 ? 'server_error' : kind, status, refusal);
   };
 }
 
-function parse<T>(text: string, schema: Schema<T>, status: number): T {
+function parse<T>(text: string, schema: Schema<T>): T | undefined {
   try {
     return schema.validateSync(JSON.parse(text), { strict: true });
   } catch {
-    throw new ApiError('bad_reply', status);
+    return undefined;
   }
 }

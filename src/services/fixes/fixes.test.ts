@@ -1,4 +1,6 @@
 import { startWorld } from '../../../testing/world';
+import { createServices } from '..';
+import { provider } from '../../config/provider';
 import { describeProblem } from '../analysis/problems';
 
 let world;
@@ -84,6 +86,47 @@ test('a failed fix is offered again once the connection has worked', async () =>
   await home.setFaults(['no_session']);
   await services.analysis.run();
   expect(advice(services).autoFixId).toBe('reconnect');
+});
+
+test('a fix that left one problem standing is still offered for another', async () => {
+  const { home, services, apply } = await loggedIn(['weak_signal']);
+  await apply('restart_router');
+  await home.setFaults(['weak_signal', 'dns_failed']);
+  await services.analysis.run();
+  expect(services.fixes.failed()).toEqual([]);
+  expect(advice(services).autoFixId).toBe('restart_router');
+});
+
+test('a cure counts although another fault remains', async () => {
+  const { apply } = await loggedIn(['dns_failed', 'status_unreachable']);
+  expect((await apply('restart_router')).outcome).toBe('partly');
+});
+
+test('an order that the phone sends twice keeps the password', async () => {
+  await loggedIn(['no_session']);
+  const { device } = await world.launchApp();
+  const send = async request => {
+    if (/ClientAuth.*ForceTermination/s.test(request.body)) {
+      await device.send(request);
+    }
+    return device.send(request);
+  };
+  const { router, fixes } = await createServices({ ...device, send }, provider);
+  const client = await router.find();
+  const result = await fixes.apply('reconnect', { client, onProgress() {} });
+  expect(result.outcome).toBe('worked');
+  expect(await router.hasPassword(client)).toBe(true);
+});
+
+test('a fix that was cancelled beforehand sends no order', async () => {
+  const { home, services, client } = await loggedIn([]);
+  const signal = AbortSignal.abort();
+  await services.fixes.apply('restart_router', {
+    client,
+    signal,
+    onProgress() {},
+  });
+  expect(home.router.calls.map(call => call.action)).not.toContain('Reboot');
 });
 
 test('an outage suppresses the fixes', async () => {

@@ -1,7 +1,8 @@
 import { array, number, object, string } from 'yup';
 import type { AnalysisRun } from '../../../contract/analysis';
-import { FIX_IDS, type FixId } from '../../../contract/problems';
+import { FIX_IDS, type FixId, PROBLEM_CODES } from '../../../contract/problems';
 import type { Analysis } from '../analysis/analysis';
+import { hasProblem, resultOf } from '../analysis/readRun';
 import type { Device } from '../ports';
 import type { RouterAccess } from '../router/access';
 import { isRouterError } from '../router/errors';
@@ -14,7 +15,7 @@ import type { FixContext, Hitch } from './steps';
 const FAILURE_MEMORY_MS = 24 * 3600_000;
 
 export interface FixResult {
-  /** `partly`: no fault is left, but not every check passed cleanly. */
+  /** `partly`: the problem is gone, but not every check passed cleanly. */
   outcome: 'worked' | 'partly' | 'failed';
   hitch: Hitch | null;
   run: AnalysisRun;
@@ -27,6 +28,17 @@ interface Parts {
   analysis: Analysis;
 }
 
+/** Whether the check that found another run's cause passes without it. */
+function showsCure(run: AnalysisRun, { checks, cause }: AnalysisRun) {
+  const check = checks.find(({ problemCode }) => problemCode === cause);
+  return (
+    cause !== null &&
+    check !== undefined &&
+    resultOf(run, check.code) === 'pass' &&
+    !hasProblem(run, cause)
+  );
+}
+
 export function createFixes({ device, storage, router, analysis }: Parts) {
   const { clock } = device;
   const radios = createRadioRestart(device.network, router, storage);
@@ -35,6 +47,8 @@ export function createFixes({ device, storage, router, analysis }: Parts) {
     schema: array(
       object({
         fixId: string().oneOf(FIX_IDS).required(),
+        /** The cause that was left afterwards. */
+        problem: string().oneOf(PROBLEM_CODES).required(),
         at: number().required(),
       }),
     ).required(),
@@ -46,25 +60,36 @@ export function createFixes({ device, storage, router, analysis }: Parts) {
     restart_wifi: radios.restart,
   };
 
-  const recordFailure = (fixId: FixId) =>
-    failures.update(all => [
-      ...all.filter(failure => failure.fixId !== fixId),
-      { fixId, at: clock.now() },
-    ]);
+  const latestRun = () => analysis.history.get()[0];
+
+  async function recordFailure(fixId: FixId) {
+    const problem = latestRun()?.cause;
+    if (problem) {
+      await failures.update(all => [
+        ...all.filter(old => old.fixId !== fixId || old.problem !== problem),
+        { fixId, problem, at: clock.now() },
+      ]);
+    }
+  }
 
   return {
     resume: radios.resume,
+    clear: failures.reset,
 
-    /** Fixes that have failed since the connection was last in order. */
+    /** Fixes that have left the present problem standing. */
     failed(): FixId[] {
-      const lastOk = analysis.history.get().find(run => run.overall === 'ok');
-      const since = Math.max(
-        clock.now() - FAILURE_MEMORY_MS,
-        Date.parse(lastOk?.startedAt ?? '') || 0,
-      );
+      const runs = analysis.history.get();
+      const [latest] = runs;
       return failures
         .get()
-        .filter(({ at }) => at >= since)
+        .filter(
+          ({ problem, at }) =>
+            problem === latest?.cause &&
+            clock.now() - at < FAILURE_MEMORY_MS &&
+            !runs.some(
+              run => Date.parse(run.startedAt) > at && showsCure(run, latest),
+            ),
+        )
         .map(({ fixId }) => fixId);
     },
 
@@ -73,7 +98,10 @@ export function createFixes({ device, storage, router, analysis }: Parts) {
       fixId: FixId,
       options: Omit<FixContext, 'clock'>,
     ): Promise<FixResult | null> {
-      const causeBefore = analysis.history.get()[0]?.cause;
+      if (options.signal?.aborted) {
+        return null;
+      }
+      const before = latestRun();
       options.onProgress({ step: 'order' });
       const hitch = await procedures[fixId]({ ...options, clock }).catch(
         async error => {
@@ -88,16 +116,14 @@ export function createFixes({ device, storage, router, analysis }: Parts) {
       if (!run) {
         return null;
       }
-      const unchanged = run.cause !== null && run.cause === causeBefore;
-      if (run.overall === 'fault' || unchanged) {
+      if (hitch !== 'radio_in_use') {
         await recordFailure(fixId);
-        return { outcome: 'failed', hitch, run };
       }
-      return {
-        outcome: run.overall === 'ok' ? 'worked' : 'partly',
-        hitch,
-        run,
-      };
+      if (run.overall === 'ok') {
+        return { outcome: 'worked', hitch, run };
+      }
+      const remains = before?.cause && !showsCure(run, before);
+      return { outcome: remains ? 'failed' : 'partly', hitch, run };
     },
   };
 }

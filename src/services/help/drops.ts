@@ -1,14 +1,8 @@
 import type { AnalysisRun } from '../../../contract/analysis';
+import { hasProblem, ranAtHome, resultOf } from '../analysis/readRun';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
-import {
-  type Evidence,
-  type FactReading,
-  hasProblem,
-  ranAtHome,
-  recentRun,
-  resultOf,
-} from './evidence';
+import { type Evidence, type FactReading, recentRun } from './evidence';
 
 const LOOK_BACK_MS = 3 * 24 * 60 * 60_000;
 /** Two readings of one session differ by the run's length and clock drift. */

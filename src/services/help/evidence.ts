@@ -1,5 +1,4 @@
-import type { AnalysisRun, CheckCode } from '../../../contract/analysis';
-import type { ProblemCode } from '../../../contract/problems';
+import type { AnalysisRun } from '../../../contract/analysis';
 import type { LandlineReading } from '../landline/types';
 
 export interface Evidence {
@@ -16,23 +15,13 @@ export interface FactReading {
   finding?: string;
 }
 
-const RECENT_MS = 15 * 60_000;
+const FAULT_HOLDS_MS = 15 * 60_000;
+/** People open Help when something has just broken, so good news ages faster. */
+const HEALTH_HOLDS_MS = 3 * 60_000;
 
-export const hasProblem = (run: AnalysisRun, ...codes: ProblemCode[]) =>
-  run.checks.some(
-    ({ problemCode }) => problemCode !== null && codes.includes(problemCode),
-  );
-
-export const resultOf = (run: AnalysisRun, code: CheckCode) =>
-  run.checks.find(check => check.code === code)?.result;
-
-/** A run on another network says nothing about the customer's line. */
-export const ranAtHome = (run: AnalysisRun) =>
-  resultOf(run, 'router_found') === 'pass' && !hasProblem(run, 'other_router');
-
-/** The newest finished run, while it still describes the present. */
-export function recentRun({ runs, now }: Evidence) {
-  const run = runs.find(({ finishedAt }) => finishedAt !== null);
+/** The newest run, while it still describes the present. */
+export function recentRun({ runs: [run], now }: Evidence) {
   const age = run ? now - Date.parse(run.startedAt) : Infinity;
-  return age >= 0 && age <= RECENT_MS ? run : undefined;
+  const limit = run?.overall === 'fault' ? FAULT_HOLDS_MS : HEALTH_HOLDS_MS;
+  return age >= 0 && age <= limit ? run : undefined;
 }

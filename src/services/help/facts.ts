@@ -1,13 +1,7 @@
 import type { AnalysisRun } from '../../../contract/analysis';
+import { hasProblem, ranAtHome, resultOf } from '../analysis/readRun';
 import { readDrops } from './drops';
-import {
-  type Evidence,
-  type FactReading,
-  hasProblem,
-  ranAtHome,
-  recentRun,
-  resultOf,
-} from './evidence';
+import { type Evidence, type FactReading, recentRun } from './evidence';
 
 type Fact = (evidence: Evidence) => FactReading;
 type ReadRun = (run: AnalysisRun) => string | undefined;
@@ -70,7 +64,7 @@ export const FACTS = new Map<string, Fact>(
           'dns_failed',
           'dns_hijacked',
         ),
-        none: resultOf(run, 'internet') !== 'skipped',
+        none: (resultOf(run, 'internet') ?? 'skipped') !== 'skipped',
       }),
     ),
     internet_works: fromRunAtHome(run =>

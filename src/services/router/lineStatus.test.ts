@@ -8,11 +8,7 @@ import {
 async function lineOf(state, alterations = {}) {
   const { home } = await atHome(state);
   const { access } = await launchAltered(home, alterations);
-  const { pathname } = new URL(home.router.descriptionUrl);
-  const client = await access.connectTo(
-    `http://${home.routerAddress}:49000${pathname}`,
-  );
-  return client.getLineStatus();
+  return (await access.find()).getLineStatus();
 }
 const session = (status, lastError) => ({ session: { status, lastError } });
 const dslInactive = {

@@ -97,6 +97,13 @@ export async function openStorage({
   return {
     open,
     damagedKeys: damagedKeys as Observable<string[]>,
+    async removeDamaged() {
+      const keys = Object.keys(await keyValues.readAll());
+      for (const key of keys.filter(name => name.startsWith('damaged/'))) {
+        await keyValues.remove(key);
+      }
+      damagedKeys.set([]);
+    },
     dismissDamageNotice: () => damagedKeys.set([]),
   };
 }

@@ -7,6 +7,7 @@ import {
   type Inputs,
   outputsOf,
   required,
+  type Outputs,
   type SoapCall,
   toInteger,
 } from '../soap';
@@ -89,7 +90,11 @@ export function createSession(
     };
   }
 
-  async function callAs(login: Credentials, call: SoapCall, isWrite = false) {
+  async function callAs(
+    login: Credentials,
+    call: SoapCall,
+    isWrite = false,
+  ): Promise<Outputs> {
     const service = await overTls(call.service);
 
     async function send(challenge: Challenge | null) {
@@ -116,10 +121,19 @@ export function createSession(
     const second = await (isWrite
       ? answered.catch(unconfirmedIfLost)
       : answered);
-    if (!second.outputs) {
+    if (second.outputs) {
+      return second.outputs;
+    }
+    if (!isWrite) {
       throw new RouterError('wrong_password');
     }
-    return second.outputs;
+    // Android resends a request whose reply was lost, and the spent nonce is
+    // refused like a wrong password. A read tells the two apart.
+    await callAs(login, {
+      service: requireService(description, 'LANConfigSecurity'),
+      action: 'X_AVM-DE_GetCurrentUser',
+    }).catch(unconfirmedIfLost);
+    throw new RouterError('unconfirmed');
   }
 
   const callWithSavedLogin = (call: SoapCall, isWrite: boolean) =>
