@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { systemClock } from '../src/services/clock';
 import type { Device } from '../src/services/ports';
 import type { WifiLink } from '../src/services/ports/network';
+import { SOCKET_LOST } from '../src/services/ports/socket';
 import { sendOverNode } from './nodeHttp';
 
 /** Loopback counts as a network only when the router is on it too. */
@@ -24,10 +25,16 @@ function ownLink(routerHost: string): WifiLink | null {
 }
 
 const nothing = async () => undefined;
+const noPasskey = async () => ({ failure: 'unsupported' }) as const;
 
-/** The computer in the phone's place. It keeps nothing and has no mobile data. */
+/** The computer in the phone's place, with only what the analysis needs. */
 export const computerAsDevice = (routerHost: string): Device => ({
   send: sendOverNode,
+  openSocket({ onClose }) {
+    const refusal = setImmediate(onClose, SOCKET_LOST);
+    return { send: nothing, close: () => clearImmediate(refusal) };
+  },
+  download: async () => ({ failure: 'unreachable' }),
   clock: systemClock,
   randomBytes,
   network: {
@@ -43,6 +50,8 @@ export const computerAsDevice = (routerHost: string): Device => ({
   promptToJoin: async () => 'no_prompt',
   camera: { requestAccess: async () => 'missing' },
   clipboard: { copy: nothing },
+  share: nothing,
+  passkeys: { isSupported: () => false, create: noPasskey, get: noPasskey },
   permissions: { isGranted: async () => true, request: async () => true },
   system: {
     languages: () => ['en'],

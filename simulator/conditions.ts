@@ -15,6 +15,8 @@ export interface Conditions {
   dnsDelayMs: number;
   /** A private DNS server or VPN on the phone, whichever network it is on. */
   phoneDnsDead: boolean;
+  /** Android then lets no app choose its own network. */
+  vpnAllowsNoBypass: boolean;
   providerDown: boolean;
   server: ServerMisbehaviour | null;
   statusDelayMs: number;
@@ -29,6 +31,7 @@ export const HEALTHY: Conditions = {
   dns: 'working',
   dnsDelayMs: 0,
   phoneDnsDead: false,
+  vpnAllowsNoBypass: false,
   providerDown: false,
   server: null,
   statusDelayMs: 0,

@@ -82,6 +82,7 @@ const table = {
   wifi_no_address: { group: 'Phone and WiFi', label: 'Self-assigned address', network: { dhcp: false } },
   weak_signal: { group: 'Phone and WiFi', label: 'Weak signal', phone: { signalDbm: -78 } },
   permission_denied: { group: 'Phone and WiFi', label: 'Local network denied', phone: { localNetwork: 'denied' } },
+  vpn_blocks_wifi: { group: 'Phone and WiFi', label: 'VPN blocks WiFi-only requests (Android)', network: { vpnAllowsNoBypass: true } },
   band_off: { group: 'Phone and WiFi', label: 'The other band is off', router: (_now, phone) => ({ wifi: { [phone.band === 'ghz2' ? 'ghz5' : 'ghz2']: { enabled: false } } }) },
 
   router_not_found: { group: 'Router', label: 'Router cannot be found', network: { routerVisible: false } },

@@ -4,17 +4,14 @@ import { systemClock } from '../src/services/clock';
 import { createObservable } from '../src/services/observable';
 import type { FaultId } from './faults';
 import { startImpostors } from './network/impostors';
+import { DEFAULT_LINE_MBPS } from './network/lineSpeed';
 import {
   ownAddress,
   ROUTER_ADDRESS,
   type Situation,
   UNGUESSABLE_ROUTER_ADDRESS,
 } from './network/situation';
-import {
-  createTransport,
-  type HomeClock,
-  type RoundTrip,
-} from './network/transport';
+import { createWire, type HomeClock, type RoundTrip } from './network/wire';
 import { createNoticePublisher, type Desk } from './notices';
 import { createPhone } from './phone';
 import { initialPhone, joinedNetwork, type PhoneSettings } from './phoneState';
@@ -32,6 +29,8 @@ export interface HomeSwitches {
   stubborn: boolean;
   /** The router sits at an address that only its announcement gives away. */
   mdnsOnly: boolean;
+  /** The line's download speed. */
+  lineMbps: number;
 }
 
 export interface HomeOptions extends Partial<HomeSwitches> {
@@ -80,7 +79,8 @@ export async function startHome(options: HomeOptions) {
   const changes = createObservable(0);
   const roundTrip = { lanMs: 0, internetMs: 0, ...options.roundTrip };
   const { stubborn = false, mdnsOnly = false } = options;
-  const switches: HomeSwitches = { stubborn, mdnsOnly };
+  const { lineMbps = DEFAULT_LINE_MBPS } = options;
+  const switches: HomeSwitches = { stubborn, mdnsOnly, lineMbps };
   const settings = { ...initialPhone(router.state), ...options.phone };
 
   function look(): Situation {
@@ -94,6 +94,7 @@ export async function startHome(options: HomeOptions) {
       routerAddress: switches.mdnsOnly
         ? UNGUESSABLE_ROUTER_ADDRESS
         : ROUTER_ADDRESS,
+      lineMbps: switches.lineMbps,
       conditions: switchboard.conditions(),
     };
   }
@@ -107,8 +108,9 @@ export async function startHome(options: HomeOptions) {
     changes.set(changes.get() + 1);
   }
 
-  const transport = createTransport({
+  const wire = createWire({
     look,
+    onChange: changes.subscribe,
     clock,
     provider,
     router,
@@ -117,16 +119,9 @@ export async function startHome(options: HomeOptions) {
     roundTrip,
     closing: closing.signal,
   });
-  const phone = createPhone({
-    look,
-    clock,
-    carry: transport.send,
-    onChange: changes.subscribe,
-    closing: closing.signal,
-    update(patch) {
-      Object.assign(settings, patch);
-      changed();
-    },
+  const phone = createPhone(wire, patch => {
+    Object.assign(settings, patch);
+    changed();
   });
   phone.opened.subscribe(changed);
   const stopWatching = router.onChange(event => {
@@ -145,7 +140,7 @@ export async function startHome(options: HomeOptions) {
     /** May be changed at any time. */
     roundTrip,
     /** The phone's latest 1,000, oldest first. */
-    requests: transport.requests,
+    requests: wire.requests,
     onChange: changes.subscribe,
     get routerAddress() {
       return look().routerAddress;

@@ -1,8 +1,9 @@
 import { createObservable } from '../src/services/observable';
-import type { Clock, Device } from '../src/services/ports';
-import type { HttpRequest, HttpResult } from '../src/services/ports/http';
+import type { Device } from '../src/services/ports';
+import type { HttpRequest } from '../src/services/ports/http';
 import type { NetworkState } from '../src/services/ports/network';
 import { labelOf } from './label';
+import { download } from './network/download';
 import {
   canSeeRouter,
   isOnLink,
@@ -11,7 +12,12 @@ import {
   prefersMobile,
   ROUTER_PORT,
   type Situation,
+  vpnBlocksWifi,
 } from './network/situation';
+import { openSocket } from './network/socket';
+import { send } from './network/transport';
+import type { Wire } from './network/wire';
+import { createPasskeys } from './passkeys';
 import { joinedNetwork, type Opened, type PhoneSettings } from './phoneState';
 
 const FREQUENCY_MHZ = { ghz2: 2437, ghz5: 5180, ghz6: 5975, guest: 2437 };
@@ -21,15 +27,6 @@ const PHONE_NAMES = {
 };
 const ANNOUNCEMENT_MS = 150;
 const PROMPT_MS = 1500;
-
-interface PhoneParts {
-  look(): Situation;
-  update(patch: Partial<PhoneSettings>): void;
-  onChange(listener: () => void): () => void;
-  carry(request: HttpRequest, boundToWifi: boolean): Promise<HttpResult>;
-  clock: Clock;
-  closing: AbortSignal;
-}
 
 function readNetwork(situation: Situation): NetworkState {
   const { network, phone } = situation;
@@ -45,12 +42,14 @@ function readNetwork(situation: Situation): NetworkState {
 }
 
 /** The phone's system, as the app's device ports see it. */
-export function createPhone(parts: PhoneParts) {
-  const { look, update, onChange, clock, closing } = parts;
+export function createPhone(
+  wire: Wire,
+  update: (patch: Partial<PhoneSettings>) => void,
+) {
+  const { look, onChange, clock, closing } = wire;
   const returns = createObservable(0);
   const opened = createObservable<Opened | null>(null);
   const returnToApp = () => returns.set(returns.get() + 1);
-  let bindings = 0;
   let prompting = false;
   let copied = '';
 
@@ -89,8 +88,12 @@ export function createPhone(parts: PhoneParts) {
   > = {
     send(request) {
       void promptIfFirstLocalRequest(request);
-      return parts.carry(request, bindings > 0);
+      return send(wire, request);
     },
+    openSocket: request => openSocket(wire, request),
+    download: request => download(wire, request),
+    share: async text => opened.set({ screen: 'share_sheet', text }),
+    passkeys: createPasskeys(() => look().phone),
 
     network: {
       read: async () => readNetwork(look()),
@@ -110,17 +113,14 @@ export function createPhone(parts: PhoneParts) {
         });
       },
       async whileBoundToWifi(work) {
-        const { network, phone, conditions } = look();
+        const situation = look();
+        const { network, phone, conditions } = situation;
+        const hasVpn = conditions.phoneDnsDead || vpnBlocksWifi(situation);
         // iOS has no such call, and a VPN forbids it.
-        if (!network || phone.platform === 'ios' || conditions.phoneDnsDead) {
+        if (!network || phone.platform === 'ios' || hasVpn) {
           return null;
         }
-        bindings += 1;
-        try {
-          return await work();
-        } finally {
-          bindings -= 1;
-        }
+        return wire.whileBoundToWifi(work);
       },
       async browseRouters(onFound, signal) {
         const browsing = AbortSignal.any([signal, closing]);

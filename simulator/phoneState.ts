@@ -22,12 +22,14 @@ export interface PhoneSettings extends Record<PermissionKind, Grant> {
   camera: Grant | 'missing';
   /** The owner's answer to a join prompt. Android 10 and older have none. */
   joinPrompt: 'accepted' | 'declined' | 'no_prompt';
+  passkeyPrompt: 'accepted' | 'cancelled' | 'failed' | 'unsupported';
 }
 
 /** What the app last asked the system to open. */
 export type Opened =
   | { screen: 'app_settings' | 'wifi_settings' }
-  | { screen: 'dialler'; number: string };
+  | { screen: 'dialler'; number: string }
+  | { screen: 'share_sheet'; text: string };
 
 export function initialPhone({ wifi }: RouterState): PhoneSettings {
   return {
@@ -42,6 +44,7 @@ export function initialPhone({ wifi }: RouterState): PhoneSettings {
     location: 'unasked',
     camera: 'unasked',
     joinPrompt: 'accepted',
+    passkeyPrompt: 'accepted',
   };
 }
 

@@ -1,4 +1,4 @@
-import type { HomeClock } from '../simulator/network/transport';
+import type { HomeClock } from '../simulator/network/wire';
 
 const QUIET_MS = 2;
 

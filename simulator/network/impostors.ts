@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { MAX_REPLY_BYTES } from '../../src/services/ports/http';
+import { serveWebsite } from './website';
 
 const send = (type: string, body: string) => (reply: ServerResponse) =>
   reply.writeHead(200, { 'Content-Type': type }).end(body);
@@ -29,8 +30,13 @@ export async function startImpostors() {
     Object.entries(answers).map(([name, answer]) => [`/${name}`, answer]),
   );
   const server = createServer((request, reply) => {
-    const answer = byPath.get(request.url ?? '') ?? answers.drop;
-    request.resume().on('end', () => answer(reply));
+    const { url = '' } = request;
+    const answer = byPath.get(url) ?? answers.drop;
+    request
+      .resume()
+      .on('end', () =>
+        url.startsWith('/website/') ? serveWebsite(url, reply) : answer(reply),
+      );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

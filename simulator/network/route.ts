@@ -10,17 +10,21 @@ import {
   ROUTER_PORT,
   ROUTER_TLS_PORT,
   type Situation,
+  vpnBlocksWifi,
   wifiCarriesPackets,
 } from './situation';
+import { WEBSITE_DOMAIN } from './website';
 
 const MINIUPNPD_PORT = 5000;
 
 export type Carrier = 'wifi' | 'mobile';
 
 export interface Delivery {
-  to: 'router' | 'router_tls' | 'server' | Impostor;
+  to: 'router' | 'router_tls' | 'server' | 'website' | Impostor;
   carrier: Carrier;
-  /** The reply arrives no sooner than this. */
+  /** Passes before the request leaves. */
+  lookUpMs: number;
+  /** The reply arrives no sooner than this after the request has left. */
   delayMs: number;
   largePacketsLost: boolean;
 }
@@ -43,6 +47,9 @@ export function route(
   context: RouteContext,
 ): Route {
   const { situation, boundToWifi } = context;
+  if (via === 'wifi' && vpnBlocksWifi(situation)) {
+    return 'refused';
+  }
   const mayUseMobile = via === 'any' && !boundToWifi;
   const carrier = mayUseMobile && prefersMobile(situation) ? 'mobile' : 'wifi';
   if (carrier === 'wifi' && situation.network === null) {
@@ -78,7 +85,13 @@ function routeLocally(
     return 'refused';
   }
   const to = secure ? 'router_tls' : 'router';
-  return { to, carrier: 'wifi', delayMs: 0, largePacketsLost: false };
+  return {
+    to,
+    carrier: 'wifi',
+    lookUpMs: 0,
+    delayMs: 0,
+    largePacketsLost: false,
+  };
 }
 
 function hostRole(url: URL, provider: ServerAddresses) {
@@ -88,9 +101,12 @@ function hostRole(url: URL, provider: ServerAddresses) {
   if (isAt(provider.serverUrl)) {
     return 'server';
   }
-  return [provider.probeUrl, provider.probeAddressUrl].some(isAt)
-    ? 'probe'
-    : null;
+  if ([provider.probeUrl, provider.probeAddressUrl].some(isAt)) {
+    return 'probe';
+  }
+  const isWebsite =
+    url.protocol === 'https:' && `.${url.host}`.endsWith(`.${WEBSITE_DOMAIN}`);
+  return isWebsite ? 'website' : null;
 }
 
 function routeToProvider(
@@ -119,9 +135,8 @@ function routeToProvider(
   const deliver = (to: Delivery['to'], workMs = 0): Delivery => ({
     to,
     carrier,
-    delayMs:
-      (asksRouter ? conditions.dnsDelayMs : 0) +
-      Math.max(onWifi ? conditions.upstreamDelayMs : 0, workMs),
+    lookUpMs: asksRouter ? conditions.dnsDelayMs : 0,
+    delayMs: Math.max(onWifi ? conditions.upstreamDelayMs : 0, workMs),
     largePacketsLost: onWifi && conditions.largePacketsLost,
   });
   // Whoever answers in the provider's place lacks its certificate.
@@ -140,6 +155,9 @@ function routeToProvider(
   }
   if (role === 'probe') {
     return deliver('server');
+  }
+  if (role === 'website') {
+    return deliver('website');
   }
   if (server === 'hang') {
     return 'silent';

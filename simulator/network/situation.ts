@@ -14,6 +14,7 @@ export interface Situation {
   network: NetworkName | null;
   router: RouterState;
   routerAddress: string;
+  lineMbps: number;
   conditions: Conditions;
 }
 
@@ -41,6 +42,9 @@ export const wifiCarriesPackets = ({
   conditions.dhcp &&
   isOnline(router) &&
   conditions.upstream !== 'lost';
+
+export const vpnBlocksWifi = ({ phone, conditions }: Situation) =>
+  phone.platform === 'android' && conditions.vpnAllowsNoBypass;
 
 /** A phone tests its WiFi, and moves to mobile data when that test fails. */
 export function prefersMobile(situation: Situation) {
