@@ -14,7 +14,8 @@ export const INSTRUCTION_FOR = {
   use_fast_band: 'wifi_band_by_hand',
   change_channel: 'power_plug_restart',
   compare_at_router: 'slow_internet',
-};
+  check_line: null,
+} as const;
 
 export type Advice = keyof typeof INSTRUCTION_FOR;
 
@@ -33,7 +34,7 @@ export const isSlow = ({ downMbps }: RoomMeasurement) => downMbps < SLOW_MBPS;
 export const isFlagged = (measurement: RoomMeasurement) =>
   measurement.rating === 'poor' || isSlow(measurement);
 
-const hasWeakSignal = ({ rssiDbm, rating }: RoomMeasurement) =>
+export const hasWeakSignal = ({ rssiDbm, rating }: RoomMeasurement) =>
   rssiDbm !== null && rating === 'poor';
 
 export const measurementsOf = (rooms: Room[]) =>
@@ -62,8 +63,11 @@ export function adviceFor(
     const fadesFast = room.band === '5' || room.band === '6';
     return fadesFast ? [...placing, 'use_far_band'] : placing;
   }
-  if (!isSlow(room) || pointsToLine(all)) {
+  if (!isSlow(room)) {
     return [];
+  }
+  if (pointsToLine(all)) {
+    return ['check_line'];
   }
   if (all.length === 1) {
     return ['compare_at_router'];

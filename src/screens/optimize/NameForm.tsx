@@ -1,0 +1,51 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { object, type StringSchema } from 'yup';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/Field';
+import { describeMeasurementError } from '../../services/optimize/errors';
+
+interface Props {
+  label: string;
+  submitLabel: string;
+  rule: StringSchema<string>;
+  initialName?: string;
+  placeholder?: string;
+  /** In a dialog the field takes the focus, and the button is the main one. */
+  inDialog?: boolean;
+  onSave(name: string): Promise<unknown>;
+}
+
+export function NameForm(props: Props) {
+  const { inDialog, initialName = '' } = props;
+  const { control, handleSubmit, reset, setError, formState } = useForm({
+    resolver: yupResolver(object({ name: props.rule })),
+    defaultValues: { name: initialName },
+  });
+  const submit = handleSubmit(({ name }) =>
+    props.onSave(name).then(
+      () => reset(),
+      error => setError('name', { message: describeMeasurementError(error) }),
+    ),
+  );
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label={props.label}
+        placeholder={props.placeholder}
+        autoFocus={inDialog}
+        selectTextOnFocus={inDialog}
+        returnKeyType="done"
+        onSubmitEditing={() => formState.isSubmitting || submit()}
+      />
+      <Button
+        kind={inDialog ? 'filled' : 'outlined'}
+        label={props.submitLabel}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
