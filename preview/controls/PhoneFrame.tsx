@@ -21,6 +21,9 @@ function describeOpened(opened: Opened) {
   if (opened.screen === 'dialler') {
     return `A real phone would now call ${opened.number}.`;
   }
+  if (opened.screen === 'share_sheet') {
+    return `A real phone would now offer to share this:\n${opened.text}`;
+  }
   const which = opened.screen === 'wifi_settings' ? 'WiFi' : 'app';
   return `A real phone would now show its ${which} settings. Change them in the controls.`;
 }

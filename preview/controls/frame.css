@@ -60,6 +60,11 @@
   box-shadow: 0 0 0 100vmax #0008;
   font-size: 16px;
 
+  p {
+    white-space: pre-line;
+    overflow-wrap: anywhere;
+  }
+
   button {
     padding: 11px;
   }

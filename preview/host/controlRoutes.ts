@@ -13,7 +13,11 @@ const grant = () => choice('granted', 'denied', 'unasked');
 
 const changeSchema: Schema<PreviewChange> = object({
   faults: array(choice(...FAULT_IDS).required()),
-  switches: object({ stubborn: boolean(), mdnsOnly: boolean() }).noUnknown(),
+  switches: object({
+    stubborn: boolean(),
+    mdnsOnly: boolean(),
+    lineMbps: number().min(0.1).max(1000),
+  }).noUnknown(),
   routerKind: choice('dsl', 'cable', 'fibre', 'modem', 'igd_only'),
   phone: object({
     platform: choice('android', 'ios'),
@@ -24,6 +28,7 @@ const changeSchema: Schema<PreviewChange> = object({
     signalDbm: number().min(-100).max(-20),
     localNetwork: grant(),
     location: grant(),
+    camera: choice('granted', 'denied', 'unasked', 'missing'),
   }).noUnknown(),
   telephony: object({
     confirmation: choice(...CONFIRMATIONS),

@@ -49,6 +49,8 @@ export async function startPreview({
   app.get(PHONE_SOCKET_PATH, { websocket: true }, socket =>
     servePhone(socket, home),
   );
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const address = await app.listen({ host: '127.0.0.1', port });
+  // Browsers make passkeys for a name, never for an address.
+  const url = address.replace('127.0.0.1', 'localhost');
   return { url, close: () => app.close() };
 }

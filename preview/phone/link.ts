@@ -1,6 +1,7 @@
 import {
   type CallName,
   type FromTwin,
+  type NewsOf,
   PHONE_SOCKET_PATH,
   type PhoneCalls,
   type PhoneEvent,
@@ -9,6 +10,7 @@ import {
 
 const socket = new WebSocket(`ws://${location.host}${PHONE_SOCKET_PATH}`);
 const waiting = new Map<number, (answer?: unknown) => void>();
+const following = new Map<number, (news: unknown) => void>();
 const events = new EventTarget();
 let lastId = 0;
 
@@ -21,6 +23,8 @@ socket.addEventListener('message', ({ data }) => {
   const message: ToTwin = JSON.parse(data);
   if ('event' in message) {
     events.dispatchEvent(new Event(message.event));
+  } else if ('news' in message) {
+    following.get(message.id)?.(message.news);
   } else {
     waiting.get(message.id)?.(message.answer);
   }
@@ -33,6 +37,7 @@ export async function askPhone<Name extends CallName>(
   name: Name,
   argument: PhoneCalls[Name][0],
   signal?: AbortSignal,
+  onNews?: (news: NewsOf<Name>) => void,
 ): Promise<PhoneCalls[Name][1] | undefined> {
   await settled;
   if (signal?.aborted || socket.readyState !== WebSocket.OPEN) {
@@ -42,9 +47,11 @@ export async function askPhone<Name extends CallName>(
   return new Promise(resolve => {
     const finish = (answer?: unknown) => {
       waiting.delete(id);
+      following.delete(id);
       resolve(answer as PhoneCalls[Name][1] | undefined);
     };
     waiting.set(id, finish);
+    following.set(id, news => onNews?.(news as NewsOf<Name>));
     signal?.addEventListener('abort', () => {
       tell({ id, name: 'cancel' });
       finish();

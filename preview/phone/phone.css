@@ -20,3 +20,19 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A field's focus shows on its rounded box, not on the square input inside. */
+div > :is(input:not([type='checkbox']), textarea):focus-visible {
+  outline: none;
+}
+
+div:has(> :is(input:not([type='checkbox']), textarea):focus-visible) {
+  outline: 2px solid light-dark(#1a73e8, #4a9eff);
+  outline-offset: -1px;
+}
+
+.web-page {
+  flex: 1;
+  width: 100%;
+  border: 0;
+}

@@ -1,4 +1,3 @@
-import { DeviceEventEmitter } from 'react-native';
 import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 import {
   MAX_REPLY_BYTES,
@@ -8,28 +7,15 @@ import {
   type HttpResult,
   type SendRequest,
 } from '../services/ports/http';
+import { asTransfer, PROGRESS_INTERVAL_MS } from './transfers';
 
 /** Android repeats a request that times out natively, so our timer must win. */
 const NATIVE_TIMEOUT_MARGIN_MS = 5000;
-const PROGRESS_INTERVAL_MS = 50;
 
-let requestsInFlight = 0;
-
-export const send: SendRequest = async request => {
-  if (request.signal?.aborted) {
-    return { failure: 'cancelled' };
-  }
-  requestsInFlight += 1;
-  try {
-    return await exchange(request);
-  } finally {
-    requestsInFlight -= 1;
-    if (requestsInFlight === 0) {
-      // The library never removes these, and each one holds on to its reply.
-      DeviceEventEmitter.removeAllListeners('ReactNativeBlobUtilProgress');
-    }
-  }
-};
+export const send: SendRequest = async request =>
+  request.signal?.aborted
+    ? { failure: 'cancelled' }
+    : asTransfer(() => exchange(request));
 
 async function exchange(request: HttpRequest): Promise<HttpResult> {
   const { signal, timeoutMs = REQUEST_TIMEOUT_MS } = request;

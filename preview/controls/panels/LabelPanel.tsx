@@ -1,9 +1,8 @@
 import { Label, useLabel } from '../../phone/Label';
-import { askPhone } from '../../phone/link';
 import { Choice, Panel } from '../fields';
 import type { HomeControls } from '../useHome';
 
-export function LabelPanel({ home }: HomeControls) {
+export function LabelPanel({ home, change }: HomeControls) {
   const label = useLabel(home.router.kind);
   return (
     <Panel title="Router label">
@@ -17,7 +16,7 @@ export function LabelPanel({ home }: HomeControls) {
           unasked: 'Not asked yet',
           missing: 'No camera',
         }}
-        onChange={camera => askPhone('setCamera', camera)}
+        onChange={camera => change({ phone: { camera } })}
       />
     </Panel>
   );

@@ -10,6 +10,8 @@ const KINDS: Record<RouterKind, string> = {
   igd_only: 'Status only (IGD)',
 };
 
+const LINE_SPEEDS = [10, 16, 50, 100, 200];
+
 export function RouterPanel({ home, change, act }: HomeControls) {
   const { router } = home;
   return (
@@ -26,6 +28,14 @@ export function RouterPanel({ home, change, act }: HomeControls) {
         value={router.kind}
         options={KINDS}
         onChange={routerKind => change({ routerKind })}
+      />
+      <Choice
+        label="Line speed"
+        value={String(home.lineMbps)}
+        options={Object.fromEntries(
+          [...LINE_SPEEDS, home.lineMbps].map(mbps => [mbps, `${mbps} Mbit/s`]),
+        )}
+        onChange={mbps => change({ switches: { lineMbps: Number(mbps) } })}
       />
       <Fact label="Router password" value={router.password} />
       <Fact label="WiFi name" value={router.ssid} />
