@@ -1,16 +1,21 @@
-import { useTranslation } from 'react-i18next';
-import { HotlineCard } from '../../components/HotlineCard';
-import { PageHeading, Screen } from '../../components/Screen';
+import { useObserved } from '../../hooks/useObserved';
+import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { ReadOutCard } from './ReadOutCard';
+import { GuestSupport } from './GuestSupport';
+import { NewCaseForm } from './NewCaseForm';
 
-export function ContactSupportScreen({ route }: ScreenProps<'ContactSupport'>) {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('support.title')}>
-      <PageHeading title={t('support.heading')} line={t('support.line')} />
-      <HotlineCard />
-      <ReadOutCard notes={route.params?.notes} />
-    </Screen>
+export function ContactSupportScreen({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'ContactSupport'>) {
+  const account = useObserved(useServices().account.current);
+  return account?.customerNumber ? (
+    <NewCaseForm
+      key={account.id}
+      context={params}
+      onOpened={caseId => navigation.replace('Case', { caseId })}
+    />
+  ) : (
+    <GuestSupport notes={params.notes} />
   );
 }

@@ -1,6 +1,8 @@
 import { array, object, string } from 'yup';
 import type { Storage } from '../storage/storage';
 
+export const replyDraft = (caseId: string) => `reply/${caseId}`;
+
 /** Text that was typed but not yet sent, kept apart by account. */
 export function createDrafts(
   storage: Storage,

@@ -1,0 +1,92 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { SupportContext } from '../navigation/routes';
+import {
+  type CaseForm,
+  caseFormSchema,
+  isRecent,
+  suggestCase,
+} from '../services/support/caseForm';
+import { withScope } from '../services/tasks';
+import { useNow } from './useNow';
+import { useObserved } from './useObserved';
+import { useServices } from './useServices';
+
+/** With a working connection, the next screen opens with the case number. */
+const WAIT_FOR_NUMBER_MS = 1500;
+const FIELDS = ['topic', 'description', 'callbackPhone'] as const;
+const draftName = (field: string) => `newCase/${field}`;
+
+export function useCaseForm(
+  { topic, notes = [] }: SupportContext,
+  onOpened: (caseId: string) => void,
+) {
+  const { support, analysis, provider, device } = useServices();
+  const { drafts } = support;
+  const now = useNow(60_000);
+  const [run] = useObserved(analysis.history);
+  const recent = run !== undefined && isRecent(run, now);
+  const [attachChoice, setAttach] = useState<boolean>();
+  const attach = attachChoice ?? recent;
+
+  const [start] = useState(() => {
+    const suggested = suggestCase(topic, recent ? run : undefined);
+    const draft = (field: string) => drafts.read(draftName(field));
+    return {
+      topic: suggested.topic || (draft('topic') ?? ''),
+      description: draft('description') ?? suggested.description,
+      callbackPhone: draft('callbackPhone') ?? '',
+    };
+  });
+  const { control, handleSubmit, subscribe } = useForm<CaseForm>({
+    resolver: yupResolver(caseFormSchema(provider.country)),
+    defaultValues: start,
+  });
+
+  useEffect(() => {
+    let before: CaseForm = start;
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (FIELDS.some(field => values[field] !== before[field])) {
+          before = { ...values };
+          FIELDS.forEach(field =>
+            drafts.write(draftName(field), values[field] ?? ''),
+          );
+        }
+      },
+    });
+  }, [drafts, start, subscribe]);
+
+  const opening = useMutation({
+    async mutationFn(form: CaseForm) {
+      const caseId = await support.openCase(form, {
+        run: attach && run ? run : null,
+        notes,
+      });
+      await Promise.all(FIELDS.map(one => drafts.write(draftName(one), '')));
+      await withScope(undefined, signal =>
+        Promise.race([
+          support.flush().catch(() => undefined),
+          device.clock.sleep(WAIT_FOR_NUMBER_MS, signal),
+        ]),
+      );
+      return caseId;
+    },
+  });
+
+  return {
+    control,
+    firstTopic: start.topic,
+    attachment: { run, now, recent, attach, setAttach, notes },
+    busy: opening.isPending,
+    error: opening.error,
+    submit: handleSubmit(
+      form =>
+        opening.isPending ||
+        opening.mutate(form, { onSuccess: caseId => onOpened(caseId) }),
+    ),
+  };
+}

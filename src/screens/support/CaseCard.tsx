@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FactRow } from '../../components/FactRow';
+import { Column, Fill, Row } from '../../components/Layout';
+import { StatusPill } from '../../components/StatusPill';
+import { formatDateTime } from '../../i18n/format';
+import type { CaseView } from '../../services/support/view';
+import type { Tone } from '../../theme';
+
+const TONES: Record<CaseView['status'], Tone> = {
+  open: 'primary',
+  in_progress: 'good',
+  waiting_customer: 'warning',
+  closed: 'neutral',
+  unsent: 'warning',
+  refused: 'fault',
+};
+
+export function CaseStatusPill({ status }: Pick<CaseView, 'status'>) {
+  const { t } = useTranslation();
+  return (
+    <StatusPill label={t(`support.status.${status}`)} tone={TONES[status]} />
+  );
+}
+
+interface Props {
+  shown: CaseView;
+  /** Messages that wait, or were refused. */
+  unsent: number;
+  onPress(): void;
+}
+
+export function CaseCard({ shown, unsent, onPress }: Props) {
+  const { t } = useTranslation();
+  const { caseNumber: number, createdAt, updatedAt } = shown;
+  return (
+    <Card compact onPress={onPress}>
+      <Row>
+        <Fill>
+          <AppText size="small" strong tone="primary">
+            {number
+              ? t('support.case.numbered', { number })
+              : t('support.form.title')}
+          </AppText>
+        </Fill>
+        <CaseStatusPill status={shown.status} />
+      </Row>
+      <AppText strong>{shown.topic}</AppText>
+      <AppText size="small" tone="secondary" numberOfLines={2}>
+        {shown.description}
+      </AppText>
+      <Column gap={2}>
+        <FactRow
+          label={t('support.list.opened')}
+          value={formatDateTime(createdAt)}
+        />
+        {updatedAt !== createdAt && (
+          <FactRow
+            label={t('support.list.updated')}
+            value={formatDateTime(updatedAt)}
+          />
+        )}
+      </Column>
+      {unsent > 0 && (
+        <AppText size="small" strong tone="warning">
+          {t('support.list.unsent', { count: unsent })}
+        </AppText>
+      )}
+    </Card>
+  );
+}
