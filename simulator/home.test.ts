@@ -54,6 +54,11 @@ describe('requests', () => {
     [['phone_dns'], BY_ADDRESS, ECHO],
     [['phone_dns'], BY_NAME, TIMEOUT],
     [['slow_internet', 'dns_slow'], BY_NAME, TIMEOUT],
+    [['vpn_blocks_wifi'], ROUTER, REFUSED],
+    [['vpn_blocks_wifi'], BY_ADDRESS, REFUSED],
+    [[], 'https://www.provider.example/offers/fibre', { status: 200 }],
+    [[], 'https://www.provider.example/missing.png', { status: 404 }],
+    [[], 'https://otherprovider.example/', REFUSED],
     [['status_unreachable'], STATUS, TIMEOUT],
     [['status_unreachable'], BY_NAME, ECHO],
     [['server_drops'], STATUS, REFUSED],
@@ -80,6 +85,23 @@ describe('requests', () => {
     expect(await get(BY_ADDRESS)).toMatchObject(ECHO);
     const [{ startedAt, endedAt }] = home.requests;
     expect(endedAt - startedAt).toBeGreaterThanOrEqual(4550);
+  });
+
+  test('a slow look-up adds to the time that the server takes', async () => {
+    await home.setFaults(['dns_slow']);
+    const { during } = clock;
+    clock.during = work => during(work.finally(() => clock.advance(1000)));
+    expect(await get(BY_NAME)).toMatchObject(ECHO);
+    const [{ startedAt, endedAt }] = home.requests;
+    expect(endedAt - startedAt).toBeGreaterThanOrEqual(2500);
+  });
+
+  test('a VPN stops only Android’s WiFi-only requests', async () => {
+    await home.setFaults(['vpn_blocks_wifi']);
+    expect(await get(BY_NAME, { via: 'any' })).toMatchObject(ECHO);
+    expect(await device.network.whileBoundToWifi(async () => 1)).toBeNull();
+    home.phone.update({ platform: 'ios' });
+    expect(await get(BY_NAME)).toMatchObject(ECHO);
   });
 
   test('a hanging request can be cancelled', async () => {

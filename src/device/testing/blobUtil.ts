@@ -11,7 +11,14 @@ export const nativeHttp = {
   hasWifi: true,
   options: [],
 
-  getConstants: () => ({}),
+  /** Sizes by path. A cancelled download leaves its file. */
+  files: new Map(),
+
+  getConstants: () => ({ CacheDir: '/cache' }),
+  unlink(path, callback) {
+    nativeHttp.files.delete(path);
+    callback(null);
+  },
   addListener() {},
   removeListeners() {},
   enableProgressReport() {},
@@ -47,7 +54,7 @@ export const nativeHttp = {
       call.on('response', response =>
         response.headers.location && options.followRedirect !== false
           ? start(new URL(response.headers.location, target), false)
-          : receive(response, taskId, callback),
+          : receive(response, taskId, options.path, callback),
       );
       call.end(payload);
     };
@@ -55,7 +62,7 @@ export const nativeHttp = {
   },
 };
 
-function receive(response, taskId, callback) {
+function receive(response, taskId, path, callback) {
   const ios = Platform.OS === 'ios';
   const { statusCode: status, rawHeaders } = response;
   const headers = {};
@@ -72,17 +79,24 @@ function receive(response, taskId, callback) {
   const chunks = [];
   let received = 0;
   response.on('data', chunk => {
-    chunks.push(chunk);
     received += chunk.length;
+    if (path) {
+      nativeHttp.files.set(path, received);
+    } else {
+      chunks.push(chunk);
+    }
     DeviceEventEmitter.emit('ReactNativeBlobUtilProgress', {
       taskId,
       total,
-      // iOS does not count a reply of unknown length while it arrives.
-      written: ios && total < 0 ? 0 : received,
+      // A reply of unknown length is counted only in Android's memory.
+      written: (ios || path) && total < 0 ? 0 : received,
     });
   });
   response.on('error', error => callback(error.message));
   response.on('end', () => {
+    if (path) {
+      return callback(null, 'path', path, { status });
+    }
     const bytes = Buffer.concat(chunks);
     const type = Buffer.from(bytes.toString()).equals(bytes)
       ? 'utf8'
