@@ -1,65 +1,99 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
-import { FactRow } from '../../components/FactRow';
+import { Column } from '../../components/Layout';
 import { RouterNotFound } from '../../components/RouterNotFound';
 import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useLandlineReading } from '../../hooks/useLandlineReading';
+import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { readHomeNetworks } from '../../services/wifiSettings/networks';
+import { LandlineHelpCard } from '../help/LandlineHelpCard';
+import { ChangeCard } from './ChangeCard';
+import { NetworkCard } from './NetworkCard';
+import { RouterCard } from './RouterCard';
+import { ReadFailure } from './Trouble';
+import { useLiveQuery } from './useLiveQuery';
+
+const ALL = { queryKey: ['routerTab'] };
 
 export function RouterScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { router } = useServices();
-  const found = useQuery({
-    queryKey: ['router'],
-    enabled: useIsFocused(),
-    async queryFn({ signal }) {
-      const client = await router.find(signal);
-      const line = await client.getLineStatus(signal).catch(() => null);
-      return { client, line };
-    },
+  const { router, wifiSettings } = useServices();
+  const queries = useQueryClient();
+  const change = useObserved(wifiSettings.change);
+  const landline = useLandlineReading();
+  const found = useLiveQuery([...ALL.queryKey, 'found'], async signal => {
+    const client = await router.find(signal);
+    const line = await client.getLineStatus(signal).catch(() => null);
+    return { client, line };
   });
-
-  function renderContent() {
-    if (found.isFetching || found.isPending) {
-      return <Loading text={t('router.searching')} />;
-    }
-    if (found.isError) {
-      return <RouterNotFound onRetry={found.refetch} />;
-    }
-    const { client, line } = found.data;
-    const { model, firmware, host } = client.identity;
-    return (
-      <Card title={model}>
-        <FactRow label={t('router.firmware')} value={firmware || '–'} />
-        <FactRow label={t('router.address')} value={host} />
-        <FactRow
-          label={t('router.line')}
-          value={t(`router.link.${line?.link ?? 'unreadable'}`)}
-        />
-        {client.configurable && (
-          <Button
-            kind="outlined"
-            icon="restart"
-            label={t('router.restart')}
-            onPress={() =>
-              navigation.navigate('Fix', { fixId: 'restart_router' })
-            }
-          />
-        )}
-      </Card>
-    );
+  const dismiss = useAction(async () => {
+    await wifiSettings.clear();
+    void queries.resetQueries(ALL);
+  });
+  function readAgain() {
+    void queries.refetchQueries(ALL);
+    void landline.readAgain();
   }
 
   return (
     <Screen
       title={t('router.title')}
-      refresh={{ busy: false, start: found.refetch }}
+      refresh={{ busy: false, start: readAgain }}
     >
-      {renderContent()}
+      {change && <ChangeCard change={change} onDismiss={dismiss.mutate} />}
+      {!change && found.isPending && <Loading text={t('router.searching')} />}
+      {!change && found.isError && <RouterNotFound onRetry={readAgain} />}
+      {found.data && (
+        // Hidden, not removed, so that typed text outlasts a lost connection.
+        <Column gap={20} style={(change || found.isError) && styles.hidden}>
+          <RouterCard {...found.data} reading={found.isFetching} />
+          <Networks routerId={found.data.client.identity.id} />
+          <LandlineHelpCard query={landline} />
+        </Column>
+      )}
     </Screen>
   );
 }
+
+function Networks({ routerId }: { routerId: string }) {
+  const { t } = useTranslation();
+  const { router } = useServices();
+  const { data, error, isPending, refetch } = useLiveQuery(
+    [...ALL.queryKey, 'networks', routerId],
+    async signal => readHomeNetworks(await router.find(signal)),
+  );
+  return (
+    <>
+      {isPending && <Loading text={t('router.wifi.reading')} />}
+      {error && (
+        <Card title={t('router.wifi.title')}>
+          <ReadFailure
+            error={error}
+            byHand="change_wifi_by_hand"
+            onRetry={() => refetch()}
+          />
+        </Card>
+      )}
+      {data && (
+        <Column style={error && styles.hidden}>
+          {data.map(network => (
+            <NetworkCard
+              key={network.radios[0]?.instance}
+              network={network}
+              othersOn={data.some(
+                one => one !== network && one.radios.some(r => r.enabled),
+              )}
+            />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
