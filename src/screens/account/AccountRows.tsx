@@ -3,30 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 
 export function AccountRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { account } = useServices();
   const current = useObserved(account.current);
   const sessionEnded = useObserved(account.sessionEnded);
   const openSignIn = () => navigation.navigate('SignIn');
-  const signOut = useAction(async () => {
-    const confirmed = await confirm({
-      title: t('account.signOut.title'),
-      text: t('account.signOut.text'),
-      confirmLabel: t('account.signOut.confirm'),
-      destructive: true,
-    });
-    if (confirmed) {
-      await account.signOut();
-    }
-  });
 
   if (!current) {
     return (
@@ -64,12 +50,6 @@ export function AccountRows() {
           onPress={openSignIn}
         />
       )}
-      <MenuRow
-        icon="logout"
-        tone="fault"
-        title={t('account.signOut.label')}
-        onPress={signOut.mutate}
-      />
     </Column>
   );
 }

@@ -1,31 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Choices } from '../../components/Choices';
+import { Column } from '../../components/Layout';
+import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
-import { useAction } from '../../hooks/useAction';
-import { useObserved } from '../../hooks/useObserved';
-import { useServices } from '../../hooks/useServices';
-import { THEME_CHOICES } from '../../services/preferences';
 import { AccountRows } from '../account/AccountRows';
+import { ClearDataRow } from './ClearDataRow';
+import { SavedRouterRow } from './SavedRouterRow';
+import { SignOutRow } from './SignOutRow';
+import { ThemeRow } from './ThemeRow';
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  const { theme } = useServices();
-  const chooseTheme = useAction(theme.set);
+  const navigation = useNavigation();
   return (
     <Screen title={t('more.title')}>
-      <AccountRows />
-      <Card title={t('more.theme.title')}>
-        <Choices
-          label={t('more.theme.title')}
-          options={THEME_CHOICES.map(value => ({
-            value,
-            label: t(`more.theme.${value}`),
-          }))}
-          value={useObserved(theme)}
-          onChange={chooseTheme.mutate}
+      <Column>
+        <AccountRows />
+        <SavedRouterRow />
+        <MenuRow
+          icon="tag-outline"
+          title={t('promotions.title')}
+          subtitle={t('more.promotions')}
+          onPress={() => navigation.navigate('Promotions')}
         />
-      </Card>
+        <ThemeRow />
+        <ClearDataRow />
+        <SignOutRow />
+      </Column>
     </Screen>
   );
 }
