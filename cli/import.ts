@@ -10,9 +10,10 @@ import {
 import { StartError } from '../server/errors';
 import { UsageError } from './usage';
 
-const HELP = `Usage: connection-helper import FILE.csv
+const HELP = `Usage: connection-helper import [--change-emails] FILE.csv
 
 Loads contracts into the running server. A file with a problem changes nothing.
+  --change-emails  Replace stored e-mail addresses that differ from the file's
 Its settings come from the environment:
   SERVER_URL  Required. The server's address
   DESK_TOKEN  Required. Bearer token of the desk API`;
@@ -55,8 +56,10 @@ async function readWithinLimit(path: string) {
 async function send(
   { url, token }: ReturnType<typeof readTarget>,
   body: Buffer,
+  changeEmails: boolean,
 ) {
-  const response = await fetch(url + CONTRACTS_PATH, {
+  const path = `${CONTRACTS_PATH}?changeEmails=${changeEmails}`;
+  const response = await fetch(url + path, {
     method: 'POST',
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'text/csv' },
     body,
@@ -87,7 +90,10 @@ export async function run(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { help: { type: 'boolean', short: 'h' } },
+    options: {
+      'change-emails': { type: 'boolean', default: false },
+      help: { type: 'boolean', short: 'h' },
+    },
   });
   if (values.help) {
     console.log(HELP);
@@ -98,7 +104,11 @@ export async function run(args: string[]) {
     throw new UsageError(`Name one file.\n\n${HELP}`);
   }
   const target = readTarget(process.env);
-  const { status, reply } = await send(target, await readWithinLimit(path));
+  const { status, reply } = await send(
+    target,
+    await readWithinLimit(path),
+    values['change-emails'],
+  );
   if (status !== 200 || !importedSchema.isValidSync(reply)) {
     throw new StartError(describeFailure(status, reply));
   }

@@ -1,6 +1,7 @@
 import { normalizeCustomerNumber } from '../../contract/account';
 import type { Column, RawRow } from './columns';
 import { MAX_NUMBERS_PER_CONTRACT } from './limits';
+import { nationalDigits } from './phoneNumbers';
 import type { ProblemList } from './problems';
 import { checkRow, PHONE_COLUMNS, type Row } from './rowRules';
 
@@ -34,9 +35,11 @@ export async function gatherContracts(
 
   function claim(row: Row, id: string) {
     for (const column of UNIQUE.filter(name => row[name])) {
-      const holder = holders[column].get(row[column]);
+      const key =
+        column === 'phone_number' ? nationalDigits(row[column]) : row[column];
+      const holder = holders[column].get(key);
       if (!holder) {
-        holders[column].set(row[column], row);
+        holders[column].set(key, row);
       } else if (normalizeCustomerNumber(holder.customer_number) !== id) {
         flag(row, column, `Row ${holder.row} gives this to another customer.`);
       }
@@ -45,7 +48,10 @@ export async function gatherContracts(
 
   function join(row: Row, earlier: [Row, ...Row[]]) {
     const [first] = earlier;
-    const twin = earlier.find(other => other.phone_number === row.phone_number);
+    const digits = nationalDigits(row.phone_number);
+    const twin = earlier.find(
+      other => nationalDigits(other.phone_number) === digits,
+    );
     const mustAgree = (other: Row, columns: Column[], subject: string) =>
       columns
         .filter(column => row[column] !== other[column])

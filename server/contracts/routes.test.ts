@@ -91,6 +91,48 @@ test.each([
   expect(await counts([taker, sampleRow(n + 2), giver])).toEqual([1, 2, 0]);
 });
 
+test.each([
+  ['03070001', '+49 30 70001'],
+  ['+493070002', '030/70002'],
+  ['00493070003', '+493070003'],
+  ['+390670004', '0670004'],
+  ['0170005', '+353170005'],
+])('%s and %s are one number', async (one, other) => {
+  const n = 60 + 2 * Number(one.at(-1));
+  const a = sampleRow(n, { phone_number: one, country_code: '' });
+  const b = sampleRow(n + 1, { phone_number: other });
+  const clash = row => [
+    expect.objectContaining({ row, column: 'phone_number' }),
+  ];
+  expect(await counts([a, b])).toEqual(clash(2));
+  expect(await counts([a, { ...a, phone_number: other }])).toEqual(clash(2));
+  await send([a]);
+  expect(await counts([b])).toEqual(clash(1));
+  expect(await counts([{ ...a, phone_number: other }])).toEqual([0, 1, 0]);
+});
+
+test('numbers that only end alike are two', async () => {
+  await send([sampleRow(80, { phone_number: '0301234567' })]);
+  const other = sampleRow(81, { phone_number: '+49401234567' });
+  expect(await counts([other])).toEqual([1, 0, 0]);
+});
+
+test('an old file does not undo a corrected e-mail unless told to', async () => {
+  const row = sampleRow(90);
+  const file = csvOf([sampleRow(91), row]);
+  const email = 'corrected@example.com';
+  await sendFile(file);
+  await server.desk('PUT', `/desk/contracts/${row.customer_number}/email`, {
+    email,
+  });
+  expect(await (await sendFile(file)).json()).toMatchObject({
+    problems: [{ row: 3, column: 'email' }],
+  });
+  expect(await counts([{ ...row, email }])).toEqual([0, 0, 1]);
+  const forced = await sendFile(file, '/desk/contracts?changeEmails=true');
+  expect(await forced.json()).toMatchObject({ changed: 1, unchanged: 1 });
+});
+
 test('of simultaneous imports that claim one number, one wins', async () => {
   const replies = await Promise.all(
     [50, 51, 52, 53].map(n => send([sampleRow(n, { phone_number: '030555' })])),

@@ -1,14 +1,27 @@
+import { type InferType, object, string } from 'yup';
 import type { Context } from '../context';
 import { takeTurns } from '../database/takeTurns';
 import type { App } from '../http/createApp';
 import { MAX_FILE_BYTES, MAX_JSON_BYTES } from './limits';
-import { checkStoredOwners } from './owners';
+import { checkStoredEmails, checkStoredOwners } from './owners';
 import { problemList } from './problems';
 import { readContracts } from './readContracts';
 import { CONTRACTS_PATH, importedSchema } from './replies';
 import { saveContracts } from './store';
 
-async function importContracts({ db, settings }: Context, body: unknown) {
+const querystring = object({
+  changeEmails: string().oneOf(['true', 'false'], 'Use true or false.'),
+});
+
+async function importContracts(
+  { db, settings }: Context,
+  body: unknown,
+  query: InferType<typeof querystring>,
+) {
+  // A file may be an old one; rows sent as JSON are the back office's latest.
+  const changeEmails = query.changeEmails
+    ? query.changeEmails === 'true'
+    : !Buffer.isBuffer(body);
   const { contracts, ignoredColumns } = await readContracts(body);
   const counts = await takeTurns(db, 'contracts', async transaction => {
     const problems = problemList();
@@ -18,6 +31,9 @@ async function importContracts({ db, settings }: Context, body: unknown) {
       contracts,
       problems,
     );
+    if (!changeEmails) {
+      await checkStoredEmails(transaction, contracts, problems);
+    }
     problems.refuseIfAny();
     return saveContracts(transaction, settings, contracts);
   });
@@ -26,7 +42,7 @@ async function importContracts({ db, settings }: Context, body: unknown) {
 
 export function contractRoutes(app: App, context: Context) {
   // A scope of its own, so that no other route takes files or large bodies.
-  app.register(async scope => {
+  app.register(async (scope: App) => {
     scope.addContentTypeParser(
       'text/csv',
       { parseAs: 'buffer', bodyLimit: MAX_FILE_BYTES },
@@ -41,9 +57,12 @@ export function contractRoutes(app: App, context: Context) {
       CONTRACTS_PATH,
       {
         config: { access: 'desk' },
-        schema: { response: { 200: importedSchema } },
+        schema: {
+          querystring,
+          response: { 200: importedSchema },
+        },
       },
-      request => importContracts(context, request.body),
+      ({ body, query }) => importContracts(context, body, query),
     );
   });
 }
