@@ -157,7 +157,7 @@ test('an expired code leads to Support, without the code', async ({
   await expect(page.getByRole('alert')).toContainText('This code has expired');
   await shot(page, 'landline-expired');
   await tap(page, 'Tell Support');
-  await expect(text(page, /expired/i)).toBeVisible();
+  await expect(text(page, 'My activation code has expired.')).toBeVisible();
   await expect(text(page, /ABCD/)).toHaveCount(0);
 });
 

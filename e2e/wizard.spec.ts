@@ -151,6 +151,25 @@ test.describe('on the router’s WiFi', () => {
     expect(await stored(page)).not.toContain(home.phone.label.key);
   });
 
+  test('after an app kill in step 4, Home goes on at the same call', async ({
+    page,
+    home,
+    server,
+  }) => {
+    const contract = await server.addContract();
+    await scanLabel(page);
+    await enterRouterPassword(page, home);
+    await passLine(page);
+    await tap(page, 'Sign in');
+    await completeSignIn(page, server, contract);
+    await sendCode(page, contract.activation_code);
+    await tap(page, 'My phone is connected');
+    await sees(page, 'Make a call');
+    await page.reload();
+    await tap(page, /Finish setting up your landline/);
+    await sees(page, 'Make a call');
+  });
+
   test('a status-only router and a dead line can go on, and the line can be redone', async ({
     page,
     home,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/MenuRow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
-import { formatDay } from './parts';
+import { formatDay } from '../../services/landline/day';
 
 export function LandlineResumeCard() {
   const { t } = useTranslation();

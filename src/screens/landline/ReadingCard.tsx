@@ -84,7 +84,15 @@ function WayForward(props: { reading: LandlineReading; readAgain(): void }) {
       );
     case 'not_registered':
       return (
-        reading.cause === 'unexplained' && <SupportButton kind="outlined" />
+        reading.cause === 'unexplained' && (
+          <>
+            <Button
+              label={t('landline.state.not_registered.action')}
+              onPress={openStep}
+            />
+            <SupportButton kind="outlined" />
+          </>
+        )
       );
     case 'unreadable': {
       const onPress = {

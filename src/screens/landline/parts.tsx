@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useSecondsUntil } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { formatCountdown, formatDate } from '../../i18n/format';
+import { formatCountdown } from '../../i18n/format';
 
 type ButtonLook = Partial<
   Pick<ComponentProps<typeof Button>, 'kind' | 'label'>
@@ -20,9 +20,6 @@ export const MONOSPACE = Platform.select({
   ios: 'Menlo',
   default: 'monospace',
 });
-
-/** A bare date would be read as UTC, and show as the day before in the west. */
-export const formatDay = (day: string) => formatDate(`${day}T12:00:00`);
 
 export function ResumeButton({ kind, label }: ButtonLook) {
   const { t } = useTranslation();

@@ -22,13 +22,14 @@ interface Home {
 
 async function lookAtHome(run: Run): Promise<Home> {
   const client = await findRouter(run);
-  if (!client && !isBlind(run.record())) {
+  const serial = serialFor(client, run.record());
+  const goesOnUnseen = isBlind(run.record()) && serial !== '';
+  if (!client && !goesOnUnseen) {
     const byHand = !run.record().line || !run.router.saved.get();
     throw new Halt({ name: 'router_unreachable', byHand });
   }
   const listing = await listAccounts(run, client);
-  const serial = serialFor(client, run.record());
-  if (!listing && !(isBlind(run.record()) && serial)) {
+  if (!listing && !goesOnUnseen) {
     const lacksPhone = client?.configurable && !client.hasTelephony;
     throw new Halt({
       name: 'router_unsuitable',

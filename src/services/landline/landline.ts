@@ -24,6 +24,19 @@ const AFTER = { plug_in: 'call_out', call_out: 'call_in' } as const;
 const WAITS: Stage['name'][] = ['working', 'press_button', 'registering'];
 const SUCCESSES: Stage['name'][] = ['test_call', 'done'];
 
+function byHandReasonAt(stage: Stage): LandlineRecord['byHand'] {
+  switch (stage.name) {
+    case 'router_unsuitable':
+      return stage.reason;
+    case 'router_unreachable':
+      return 'not_configurable';
+    case 'router_password':
+      return 'no_password';
+    default:
+      return 'chosen';
+  }
+}
+
 export function createLandline(parts: LandlineParts): Landline {
   const { account, router } = parts;
   const state = openState(parts);
@@ -163,13 +176,16 @@ export function createLandline(parts: LandlineParts): Landline {
       if (from.name === 'working') {
         return;
       }
-      const unseen = from.name === 'router_unreachable';
-      const plain = unseen ? 'not_configurable' : 'chosen';
+      const hasNoOwnSerial =
+        from.name === 'router_unreachable' ||
+        (from.name === 'router_unsuitable' && from.serialNeeded);
       return act(run =>
         run.save({
-          byHand: from.name === 'router_unsuitable' ? from.reason : plain,
-          entered: false,
-          labelSerial: normalizeSerial(labelSerial ?? run.record().labelSerial),
+          ...EMPTY_ROUTER,
+          rewritten: run.record().rewritten,
+          byHand: byHandReasonAt(from),
+          ...(hasNoOwnSerial &&
+            labelSerial && { labelSerial: normalizeSerial(labelSerial) }),
         }),
       );
     },

@@ -28,10 +28,11 @@ export function serialFor(client: RouterClient | null, record: LandlineRecord) {
   return labelSerial || (line?.serial ?? '');
 }
 
+const isLocked = (error: unknown) =>
+  isRouterError(error, 'password_needed', 'user_needed');
+
 export const askForPassword = (client: RouterClient) => (error: unknown) => {
-  throw isRouterError(error, 'password_needed', 'user_needed')
-    ? new Halt({ name: 'router_password', client })
-    : error;
+  throw isLocked(error) ? new Halt({ name: 'router_password', client }) : error;
 };
 
 /** Null for a router that does not show its phone accounts to the app. */
@@ -41,7 +42,11 @@ export async function listAccounts(run: Run, client: RouterClient | null) {
   }
   const listing = await client
     .getPhoneAccounts()
-    .catch(askForPassword(client))
+    .catch(error =>
+      isLocked(error) && run.record().byHand === 'no_password'
+        ? null
+        : askForPassword(client)(error),
+    )
     .catch(error => {
       // A router that could be read before does not become one to take on trust.
       const { wasHeld } = run.record();

@@ -1,39 +1,45 @@
+import { t } from '../../i18n';
 import type { SavedRouter } from '../router/access';
+import { formatDay } from './day';
 import type { LandlineRecord } from './record';
 import type { LandlineView, Stage } from './types';
 
-function detailOf(stage: Stage) {
-  if ('cause' in stage) {
-    return stage.cause;
+function obstacleAt(stage: Stage) {
+  switch (stage.name) {
+    case 'not_registered':
+      return t(`landline.notes.obstacle.${stage.cause}`);
+    case 'router_unsuitable':
+      return t(`landline.notes.byHand.${stage.reason}`);
+    case 'porting':
+      return stage.overdue && t('landline.notes.obstacle.overdue');
+    case 'error':
+      return t('landline.notes.obstacle.error');
+    default:
+      return null;
   }
-  return 'reason' in stage ? stage.reason : null;
 }
 
-/** For the provider's staff, so not translated. */
+/** The customer reads these out on the hotline. */
 export function supportNotes(
-  { stage, status, facts, numbers }: LandlineView,
-  { line, refusal, byHand, rewritten }: LandlineRecord,
+  { stage, facts, numbers }: LandlineView,
+  { line, refusal, byHand, rewritten, wasPorting }: LandlineRecord,
   router: SavedRouter | null,
 ) {
-  const listed = (...parts: (string | null | undefined)[]) =>
-    parts.filter(Boolean).join(', ');
-  const rows = {
-    Landline: status,
-    Step: stage.name !== 'working' && listed(stage.name, detailOf(stage)),
-    'Code accepted': listed(facts.codeAccepted, refusal?.reason),
-    'Settings in router': facts.settingsHeld,
-    Registered: facts.registered,
-    'Test call': facts.testCall,
-    Numbers: listed(...numbers.map(one => `${one.number} ${one.state}`)),
-    'Start date': line?.startsOn,
-    'By hand': byHand,
-    'Settings rewritten': rewritten && 'once',
-    'Activated for': line?.serial,
-    Router: listed(router?.model, router?.firmware, router?.serial),
-  };
-  return Object.entries(rows)
-    .flatMap(([label, value]) =>
-      value ? [`${label}: ${value.replace(/_/g, ' ')}`] : [],
-    )
-    .join('\n');
+  const code = line ? 'accepted' : (refusal?.reason ?? 'none');
+  const sentences = [
+    t(`landline.notes.code.${code}`),
+    ...numbers.map(({ number, state }) =>
+      t(`landline.notes.number.${state}`, { number }),
+    ),
+    wasPorting &&
+      line?.startsOn &&
+      t('landline.notes.startsOn', { date: formatDay(line.startsOn) }),
+    obstacleAt(stage),
+    byHand && t(`landline.notes.byHand.${byHand}`),
+    rewritten && t('landline.notes.rewritten'),
+    facts.testCall === 'done' && t('landline.notes.tested'),
+    line && t('landline.notes.activatedFor', { serial: line.serial }),
+    router?.firmware && t('landline.notes.router', { ...router }),
+  ];
+  return [...new Set(sentences.filter(Boolean))].join('\n');
 }

@@ -15,12 +15,13 @@ export interface Write {
  */
 export function planWrite(
   { numbers, freeSlots }: Survey,
-  { byHand, wasHeld }: Pick<LandlineRecord, 'byHand' | 'wasHeld'>,
+  { byHand, wasHeld, entered }: LandlineRecord,
   mayReplace: string[],
 ): Stage | Write | null {
   const missing = inState(numbers, 'missing');
   const differing = inState(numbers, 'other_settings');
-  const [next] = [...differing, ...missing];
+  const open = [...differing, ...missing];
+  const [next] = open;
   if (!next) {
     return null;
   }
@@ -28,7 +29,8 @@ export function planWrite(
     return { name: 'settings_lost' };
   }
   if (byHand) {
-    return { name: 'by_hand', reason: byHand };
+    const notFound = entered ? open.map(({ number }) => number) : undefined;
+    return { name: 'by_hand', reason: byHand, notFound };
   }
   const slot = next.slot ?? freeSlots[0];
   if (slot === undefined || missing.length > freeSlots.length) {

@@ -1,5 +1,6 @@
 import { ValidationError } from 'yup';
 import { NO_PHONE } from '../../../server/testing/customers';
+import { formatDay } from './day';
 import {
   entryFor,
   HOUR_MS,
@@ -201,7 +202,7 @@ describe('porting', () => {
       startsOn: app.startsOn,
       overdue: true,
     });
-    expect(app.landline.supportNotes()).toContain(app.startsOn);
+    expect(app.landline.supportNotes()).toContain(formatDay(app.startsOn));
   });
 });
 
@@ -243,6 +244,29 @@ describe('another router', () => {
 });
 
 describe('accounts', () => {
+  test('a guest who skipped is still reminded after signing in', async () => {
+    const app = await launch(await moveIn());
+    await app.landline.resume();
+    await app.landline.pause();
+    await signIn(app, await server().addContract());
+    await app.landline.sync();
+    expect((await relaunch(app)).view().reminder).toEqual({
+      kind: 'unfinished',
+    });
+  });
+
+  test('a link that support undid is asked for again', async () => {
+    const app = await arrive();
+    const number = app.contract.customer_number;
+    await server().desk('DELETE', `/desk/contracts/${number}/link`);
+    await app.sendCode();
+    expect(app.stage().name).toBe('link_needed');
+    expect(app.account.current.get().customerNumber).toBeNull();
+    await app.account.linkCustomerNumber(number);
+    await app.landline.resume();
+    expect(app.view().status).toBe('active');
+  });
+
   test("the next account neither sees nor sends the last one's code", async () => {
     const app = await arrive();
     await app.home.setFaults(['line_down']);

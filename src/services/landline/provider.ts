@@ -62,6 +62,8 @@ export async function activate(
     return noteAnswer(run, checked({ ...facts, status }));
   }
   if (errorCode === 'not_linked') {
+    // While the saved account has a customer number, sign-in asks for none.
+    await run.account.refresh();
     throw new Halt({ name: 'link_needed' });
   }
   if (errorCode === 'in_use_elsewhere') {

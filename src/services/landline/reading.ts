@@ -17,21 +17,29 @@ function recentAnalysis({ analysis, device }: Run) {
   return age < RECENT_ANALYSIS_MS ? latest : null;
 }
 
-/** An earlier test call counts only while nothing is known to be down. */
-async function takeOnTrust(
+/**
+ * Good news counts only while nothing is known to be down: a test call is past,
+ * and a router goes on saying "registered" until it next renews that.
+ */
+async function unlessDown(
   run: Run,
   client: RouterClient | null,
+  state: 'registered' | 'confirmed_by_you',
 ): Promise<Verdict> {
-  if (run.record().test !== 'passed') {
-    return { state: 'unfinished' };
-  }
-  const silence = await explainSilence(run, client, recentAnalysis(run));
+  // The analysis may have failed on the phone alone, so the router outranks it.
+  const analysis = state === 'registered' ? null : recentAnalysis(run);
+  const silence = await explainSilence(run, client, analysis);
   if (!silence || silence.cause === 'unexplained') {
-    return { state: 'confirmed_by_you' };
+    return { state };
   }
   run.saw(null);
   return { state: 'not_registered', ...silence };
 }
+
+const takeOnTrust = (run: Run, client: RouterClient | null) =>
+  run.record().test === 'passed'
+    ? unlessDown(run, client, 'confirmed_by_you')
+    : ({ state: 'unfinished' } as const);
 
 async function askRouter(run: Run, line: Line): Promise<Verdict> {
   const client = await findRouter(run);
@@ -57,7 +65,7 @@ async function askRouter(run: Run, line: Line): Promise<Verdict> {
     return { state: 'not_registered', cause: 'unexplained', ...silence };
   }
   return allIn(numbers, 'registered')
-    ? { state: 'registered' }
+    ? unlessDown(run, client, 'registered')
     : takeOnTrust(run, client);
 }
 

@@ -53,7 +53,13 @@ export const recordSchema = object({
   /** The serial that the owner agreed to move to. */
   moveTo: string().nullable().defined(),
   byHand: string()
-    .oneOf(['not_configurable', 'no_telephony', 'refused', 'chosen'] as const)
+    .oneOf([
+      'not_configurable',
+      'no_telephony',
+      'no_password',
+      'refused',
+      'chosen',
+    ] as const)
     .nullable()
     .defined(),
   labelSerial: string().defined(),
@@ -140,4 +146,6 @@ export function withAnswer(
 
 /** Set up by hand on a router that the app cannot read. */
 export const isBlind = ({ byHand }: LandlineRecord) =>
-  byHand === 'not_configurable' || byHand === 'no_telephony';
+  byHand === 'not_configurable' ||
+  byHand === 'no_telephony' ||
+  byHand === 'no_password';

@@ -11,7 +11,7 @@ import {
   writesTo,
 } from './testing/customer';
 
-const { clock, arrive, arriveActive, relaunch } = withProvider();
+const { server, clock, arrive, arriveActive, relaunch } = withProvider();
 beforeEach(() => clock.advance(HOUR_MS));
 
 describe('no registration', () => {
@@ -37,7 +37,7 @@ describe('no registration', () => {
       app.contract.sip_user,
     ]);
     expect(app.landline.supportNotes()).toMatch(
-      /030999\d+ not registered[^]*rewritten: once/,
+      /My number 030999\d+ is in the router, but is not registered\.[^]*a second time\./,
     );
   });
 
@@ -121,6 +121,47 @@ describe('afterwards', () => {
       status: 'failed',
       stage: { name: 'not_registered' },
     });
+  });
+
+  test('a phone outage outranks a router that still says registered', async () => {
+    const app = await arriveActive();
+    const { registrations } = app.home.router.state.phone;
+    await app.home.setFaults(['phone_outage']);
+    app.home.router.update({ phone: { registrations } });
+    const { accounts } = await (await app.router.find()).getPhoneAccounts();
+    expect(accounts).toMatchObject([{ registration: 'registered' }]);
+    expect(await app.landline.read()).toMatchObject({
+      state: 'not_registered',
+      cause: 'phone_outage',
+    });
+    expect(app.view().status).toBe('unchecked');
+  });
+
+  test.each([
+    ['sip_password', 'password'],
+    ['sip_user', 'username'],
+    ['sip_registrar', 'registrar'],
+  ])('a changed %s reaches the router from Home', async (column, field) => {
+    let required;
+    const app = await arriveActive({
+      register: async account => !required || account[field] === required,
+    });
+    required = 'changed.example';
+    const row = await server().addContract({
+      ...app.contract,
+      [column]: required,
+    });
+    hold(app);
+    hold(app, entryFor(app.contract));
+    await app.landline.sync();
+    expect(app.view().status).not.toBe('active');
+    expect(app.view().reminder).toEqual({ kind: 'unfinished' });
+    await app.landline.resume();
+    if (field !== 'password') {
+      await app.landline.replaceSettings();
+    }
+    expect(app.view().status).toBe('active');
+    expect(held(app)).toEqual([entryFor(row)]);
   });
 
   test('a reset router is restored only when asked', async () => {

@@ -11,7 +11,7 @@ import {
   writesTo,
 } from './testing/customer';
 
-const { clock, arrive, arriveActive } = withProvider();
+const { clock, arrive, arriveActive, logIn } = withProvider();
 beforeEach(() => clock.advance(HOUR_MS));
 
 describe('slots', () => {
@@ -158,7 +158,11 @@ describe('by hand', () => {
       await app.sendCode();
       await app.landline.confirmEntered();
       expect(app.view()).toMatchObject({
-        stage: { name: 'by_hand', reason: 'refused' },
+        stage: {
+          name: 'by_hand',
+          reason: 'refused',
+          notFound: [app.contract.phone_number],
+        },
         facts: { settingsHeld: 'failed' },
       });
       const { accounts } = await app.landline.readSettings();
@@ -196,6 +200,56 @@ describe('by hand', () => {
     expect(await app.landline.read()).toMatchObject({
       state: 'confirmed_by_you',
     });
+  });
+
+  test('without the password the test call decides, until it is known', async () => {
+    const app = await arrive();
+    await app.router.forget();
+    await app.landline.resume();
+    expect(app.stage().name).toBe('router_password');
+    await app.landline.setUpByHand();
+    await app.sendCode();
+    expect(app.stage()).toEqual({ name: 'by_hand', reason: 'no_password' });
+    await app.landline.confirmEntered();
+    expect(app.view().status).toBe('pending');
+    await passTestCall(app.landline);
+    expect(app.stage()).toEqual({ name: 'done', confirmedBy: 'you' });
+    await logIn(app);
+    await app.landline.resume();
+    expect(app.view()).toMatchObject({
+      status: 'failed',
+      numbers: [{ state: 'missing' }],
+    });
+    await app.landline.setUpAutomatically();
+    expect(held(app)).toEqual([entryFor(app.contract)]);
+  });
+
+  test('an earlier test call does not count for settings typed since', async () => {
+    const app = await arriveActive();
+    app.home.router.factoryReset();
+    await app.router.forget();
+    await app.landline.resume();
+    await app.landline.setUpByHand();
+    await app.landline.confirmEntered();
+    expect(app.view()).toMatchObject({
+      status: 'pending',
+      stage: { name: 'test_call', step: 'plug_in' },
+    });
+  });
+
+  test("the label's serial does not make a silent router another one", async () => {
+    const app = await arrive();
+    await app.router.forget();
+    await app.landline.resume();
+    await app.landline.setUpByHand('J251.123.45.678.901');
+    await app.home.setFaults(['router_not_found']);
+    await app.landline.resume();
+    expect(app.stage().name).toBe('router_unreachable');
+    await app.home.setFaults([]);
+    await app.sendCode();
+    await app.home.setFaults(['router_not_found']);
+    await app.landline.resume();
+    expect(app.stage().name).toBe('by_hand');
   });
 
   test('old firmware is written to, and confirmed by the test call', async () => {

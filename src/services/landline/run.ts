@@ -15,7 +15,11 @@ export interface LandlineParts {
   storage: Storage;
   api: Api;
   router: RouterAccess;
-  account: { current: Observable<Account | null>; call: Api };
+  account: {
+    current: Observable<Account | null>;
+    call: Api;
+    refresh(): Promise<void>;
+  };
   analysis: Analysis;
 }
 

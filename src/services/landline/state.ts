@@ -29,7 +29,13 @@ export function openState(parts: LandlineParts) {
   });
   const owner = () => ownerOf(account.current.get());
   const recordFor = (who: string, saved = store.get()) =>
-    saved?.owner === who ? saved : blankRecord(who);
+    saved?.owner === who
+      ? saved
+      : // A guest who skipped the step is still reminded after signing in.
+        {
+          ...blankRecord(who),
+          started: saved?.owner === GUEST && saved.started,
+        };
   const record = () => recordFor(owner());
   const subject = () => owner() + setUpKey(record().line);
 

@@ -10,7 +10,8 @@ export type CodeRefusal =
   | 'too_many_attempts'
   | 'other';
 
-export type ByHandReason = 'not_configurable' | 'no_telephony' | 'refused';
+export type Unsuitable = 'not_configurable' | 'no_telephony';
+export type ByHandReason = Unsuitable | 'no_password' | 'refused';
 
 export type ConfirmationFailure = 'cancelled' | 'expired' | 'busy' | 'blocked';
 
@@ -30,12 +31,12 @@ export type Stage =
   | { name: 'link_needed' }
   /** `resume`; where `byHand`, also `setUpByHand` with the label's serial. */
   | { name: 'router_unreachable'; byHand: boolean }
-  /** Log in to `client`, then `resume`. */
+  /** Log in to `client`, then `resume`; or `setUpByHand`. */
   | { name: 'router_password'; client: RouterClient }
   /** `setUpByHand`, with the label's serial where `serialNeeded`. */
   | {
       name: 'router_unsuitable';
-      reason: Exclude<ByHandReason, 'refused'>;
+      reason: Unsuitable;
       serialNeeded: boolean;
     }
   /** Free `missing` slots in the router and `resume`, or `setUpByHand`. */
@@ -64,7 +65,12 @@ export type Stage =
   /** `resume`, or `setUpByHand`. */
   | { name: 'not_confirmed'; reason: ConfirmationFailure }
   /** Show `readSettings`, then `confirmEntered`. */
-  | { name: 'by_hand'; reason: ByHandReason | 'chosen' }
+  | {
+      name: 'by_hand';
+      reason: ByHandReason | 'chosen';
+      /** Numbers that were entered, but that the router does not hold as given. */
+      notFound?: string[];
+    }
   /** Goes on by itself. `deadline` is wall time. */
   | { name: 'registering'; deadline: number }
   /** `resume` waits again; Support gets `supportNotes`. */
@@ -165,7 +171,7 @@ export interface Landline {
 
   /** For the analysis summary and Help. */
   read(): Promise<LandlineReading>;
-  /** The facts as plain lines for a case, without secrets. */
+  /** The facts as plain sentences, one a line, without secrets. */
   supportNotes(): string;
   /** Brings the view up to date, and writes nothing to the router. */
   sync(): Promise<void>;

@@ -58,7 +58,7 @@ async function attempt(run: Run, job: Job, change: () => Promise<void>) {
         'not_applied',
       )
     ) {
-      await run.save({ byHand: 'refused' });
+      await run.save({ byHand: 'refused', entered: false });
       throw new Halt({ name: 'by_hand', reason: 'refused' });
     } else if (!isRouterError(error, 'unconfirmed')) {
       throw error;

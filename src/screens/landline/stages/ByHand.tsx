@@ -12,7 +12,7 @@ import { SupportButton } from '../parts';
 import { SettingsList } from '../SettingsList';
 import { StageCard, type StageProps } from '../StageCard';
 
-export function ByHand({ reason }: StageProps<'by_hand'>) {
+export function ByHand({ reason, notFound }: StageProps<'by_hand'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { landline } = useServices();
@@ -22,7 +22,8 @@ export function ByHand({ reason }: StageProps<'by_hand'>) {
     // The passwords stay in memory only while they are on the screen.
     gcTime: 0,
   });
-  const appCanWrite = reason === 'refused' || reason === 'chosen';
+  const appCanWrite =
+    reason !== 'not_configurable' && reason !== 'no_telephony';
   return (
     <StageCard
       icon="keyboard-outline"
@@ -30,6 +31,12 @@ export function ByHand({ reason }: StageProps<'by_hand'>) {
       title={t('landline.byHand.title')}
       text={t(`landline.byHand.reason.${reason}`)}
     >
+      {notFound && (
+        <Notice
+          tone="warning"
+          text={t('landline.byHand.notFound', { numbers: notFound.join(', ') })}
+        />
+      )}
       <TextLink
         label={t('landline.byHand.how')}
         onPress={() =>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -14,8 +15,11 @@ interface Props extends StageProps<'code'> {
   onSkip(): void;
 }
 
-export function CodeEntry({ refusal, code, onSkip }: Props) {
+export function CodeEntry({ refusal: latest, code, onSkip }: Props) {
   const { t } = useTranslation();
+  // A landline may have been ordered since that refusal.
+  const [hasNewCode, setHasNewCode] = useState(false);
+  const refusal = hasNewCode ? null : latest;
   if (refusal?.reason === 'no_phone_service') {
     return (
       <StageCard
@@ -29,6 +33,11 @@ export function CodeEntry({ refusal, code, onSkip }: Props) {
           onPress={onSkip}
         />
         <SupportButton kind="outlined" />
+        <Button
+          kind="plain"
+          label={t('landline.refusal.no_phone_service.newCode')}
+          onPress={() => setHasNewCode(true)}
+        />
       </StageCard>
     );
   }

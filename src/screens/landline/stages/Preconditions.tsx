@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { RouterLoginForm } from '../../../components/RouterLoginForm';
@@ -39,9 +39,11 @@ export function RouterUnreachable({
 }: StageProps<'router_unreachable'> & Label) {
   const { landline, device } = useServices();
   // The customer leaves the app to join the WiFi.
-  useEffect(
-    () => device.system.onForeground(landline.resume),
-    [device, landline],
+  useFocusEffect(
+    useCallback(
+      () => device.system.onForeground(landline.resume),
+      [device, landline],
+    ),
   );
   return (
     <Card>
@@ -62,13 +64,14 @@ export function RouterPassword({ client }: StageProps<'router_password'>) {
       <RouterLoginForm client={client} onLoggedIn={landline.resume} />
       <Button
         kind="plain"
-        label={t('router.login.unknown')}
+        label={t('landline.findPassword')}
         onPress={() =>
           navigation.navigate('Instruction', {
             instructionId: 'find_router_password',
           })
         }
       />
+      <ByHandButton kind="plain" />
     </StageCard>
   );
 }

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useServices } from '../../../hooks/useServices';
-import { formatDay, ResumeButton, SupportButton } from '../parts';
+import { formatDay } from '../../../services/landline/day';
+import { ResumeButton, SupportButton } from '../parts';
 import { StageCard, type StageProps } from '../StageCard';
 
 export function ProviderUnreachable() {
