@@ -80,19 +80,7 @@ export function MeasurementSessionScreen({
       }}
     >
       <PageHeading title={name} line={formatDateTime(createdAt)} />
-      {pointsToLine(results) && (
-        <Notice
-          tone="warning"
-          title={t('optimize.line.title')}
-          text={t('optimize.line.text')}
-        >
-          <Button
-            label={t('optimize.line.check')}
-            onPress={() => navigation.navigate('Analysis')}
-          />
-        </Notice>
-      )}
-      {results.length > 1 && <RoomChart rooms={rooms} />}
+      {rooms.length > 0 && <RoomChart rooms={rooms} />}
       <Column>
         {rooms.length === 0 && (
           <EmptyState
@@ -110,6 +98,18 @@ export function MeasurementSessionScreen({
             measuring={measuring}
           />
         ))}
+        {pointsToLine(results) && (
+          <Notice
+            tone="warning"
+            title={t('optimize.line.title')}
+            text={t('optimize.line.text')}
+          >
+            <Button
+              label={t('optimize.line.check')}
+              onPress={() => navigation.navigate('Analysis')}
+            />
+          </Notice>
+        )}
         {rooms.length < MAX_ROOMS ? (
           <Card compact>
             <NameForm

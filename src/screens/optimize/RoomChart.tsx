@@ -3,8 +3,12 @@ import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Fill, Row } from '../../components/Layout';
-import { isSlow, SLOW_MBPS } from '../../services/optimize/advice';
-import type { Room } from '../../services/optimize/sessions';
+import {
+  isSlow,
+  measurementsOf,
+  SLOW_MBPS,
+} from '../../services/optimize/advice';
+import type { Room, RoomMeasurement } from '../../services/optimize/sessions';
 import { type Tone, usePalette } from '../../theme';
 import {
   describeSignal,
@@ -18,26 +22,16 @@ const SHORTEST_SPEED_SCALE_MBPS = 50;
 const HEIGHT = 16;
 const BAR = { y: 3, height: 10, rx: 3 };
 
-/** A row for each room, so that the chart grows down and names can wrap. */
+/**
+ * A row for each room, so that the chart grows down and names can wrap. Rooms
+ * without a result have theirs too, or the page would jump after measuring.
+ */
 export function RoomChart({ rooms }: { rooms: Room[] }) {
   const { t } = useTranslation();
-  const rows = rooms.flatMap(({ id, name, measurement }) =>
-    measurement
-      ? {
-          id,
-          name,
-          measurement,
-          verdict: verdictOf(measurement),
-          signal: describeSignal(measurement),
-          speed: describeSpeed(measurement),
-        }
-      : [],
-  );
   const topMbps = Math.max(
     SHORTEST_SPEED_SCALE_MBPS,
-    ...rows.map(row => row.measurement.downMbps),
+    ...measurementsOf(rooms).map(({ downMbps }) => downMbps),
   );
-  const { fromDbm, toDbm } = SIGNAL_SCALE;
   return (
     <Card title={t('optimize.chart.title')}>
       <Row aria-hidden>
@@ -49,43 +43,8 @@ export function RoomChart({ rooms }: { rooms: Room[] }) {
           </Fill>
         ))}
       </Row>
-      {rows.map(({ id, name, measurement, verdict, signal, speed }) => (
-        <Column
-          key={id}
-          gap={2}
-          accessible
-          role="img"
-          aria-label={t('optimize.chart.row', {
-            name,
-            verdict: verdict.label,
-            signal,
-            speed,
-          })}
-        >
-          <AppText size="small" strong>
-            {name}
-            <AppText size="small" tone={verdict.tone}>
-              {` · ${verdict.label}`}
-            </AppText>
-          </AppText>
-          <Row top>
-            <Bar
-              label={signal}
-              tone={RATING_TONE[measurement.rating]}
-              fraction={
-                measurement.rssiDbm === null
-                  ? null
-                  : (measurement.rssiDbm - fromDbm) / (toDbm - fromDbm)
-              }
-            />
-            <Bar
-              label={speed}
-              tone={isSlow(measurement) ? 'fault' : 'primary'}
-              fraction={measurement.downMbps / topMbps}
-              markAt={SLOW_MBPS / topMbps}
-            />
-          </Row>
-        </Column>
+      {rooms.map(room => (
+        <ChartRow key={room.id} room={room} topMbps={topMbps} />
       ))}
       <AppText size="caption" tone="secondary">
         {t('optimize.chart.legend', { mbps: SLOW_MBPS })}
@@ -94,24 +53,83 @@ export function RoomChart({ rooms }: { rooms: Room[] }) {
   );
 }
 
+function ChartRow({ room, topMbps }: { room: Room; topMbps: number }) {
+  const { t } = useTranslation();
+  const { name, measurement } = room;
+  const empty = { label: t('optimize.chart.empty'), fill: null };
+  const verdict = measurement && verdictOf(measurement);
+  const signal = measurement ? signalBar(measurement) : empty;
+  const speed = measurement ? speedBar(measurement, topMbps) : empty;
+  const description = verdict
+    ? t('optimize.chart.row', {
+        name,
+        verdict: verdict.label,
+        signal: signal.label,
+        speed: speed.label,
+      })
+    : `${name}: ${empty.label}`;
+  return (
+    <Column gap={2} accessible role="img" aria-label={description}>
+      <AppText size="small" strong>
+        {name}
+        {verdict && (
+          <AppText size="small" tone={verdict.tone}>
+            {` · ${verdict.label}`}
+          </AppText>
+        )}
+      </AppText>
+      <Row top>
+        <Bar {...signal} />
+        <Bar {...speed} markAt={SLOW_MBPS / topMbps} />
+      </Row>
+    </Column>
+  );
+}
+
+function signalBar(measurement: RoomMeasurement): BarProps {
+  const { rssiDbm, rating } = measurement;
+  const { fromDbm, toDbm } = SIGNAL_SCALE;
+  return {
+    label: describeSignal(measurement),
+    fill:
+      rssiDbm === null
+        ? null
+        : {
+            tone: RATING_TONE[rating],
+            fraction: (rssiDbm - fromDbm) / (toDbm - fromDbm),
+          },
+  };
+}
+
+const speedBar = (measurement: RoomMeasurement, topMbps: number): BarProps => ({
+  label: describeSpeed(measurement),
+  fill: {
+    tone: isSlow(measurement) ? 'fault' : 'primary',
+    fraction: measurement.downMbps / topMbps,
+  },
+});
+
 interface BarProps {
   label: string;
-  tone: Tone;
-  fraction: number | null;
+  fill: { tone: Tone; fraction: number } | null;
   markAt?: number;
 }
 
 const percent = (fraction: number) =>
   `${Math.min(100, Math.max(1, fraction * 100))}%`;
 
-function Bar({ label, tone, fraction, markAt }: BarProps) {
+function Bar({ label, fill, markAt }: BarProps) {
   const palette = usePalette();
   return (
     <Fill gap={0}>
       <Svg width="100%" height={HEIGHT}>
         <Rect {...BAR} width="100%" fill={palette.neutral.tint} />
-        {fraction !== null && (
-          <Rect {...BAR} width={percent(fraction)} fill={palette[tone].fill} />
+        {fill && (
+          <Rect
+            {...BAR}
+            width={percent(fill.fraction)}
+            fill={palette[fill.tone].fill}
+          />
         )}
         {markAt !== undefined && (
           <Rect
