@@ -14,7 +14,13 @@ Runs the server. Its settings come from the environment:
   DATA_DIR      Folder of the embedded database (data)
   TRUST_PROXY   Addresses or ranges of your reverse proxies (none)
   PUBLIC_URL    The address at which customers reach the server
-  SMTP_URL      The provider's mail server`;
+  SMTP_URL      The provider's mail server
+  MAIL_FROM     The sender of sign-in codes
+
+For passkeys, with PUBLIC_URL:
+  ANDROID_APP_ID       The app's package name
+  ANDROID_CERT_SHA256  Fingerprints of its signing certificates
+  IOS_APP_ID           The team id, a dot and the bundle id`;
 
 export async function run(args: string[]) {
   const { values } = parseArgs({

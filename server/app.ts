@@ -1,5 +1,8 @@
 import { PROBE_PATH } from '../contract/probe';
 import { accountRoutes } from './accounts/routes';
+import { deskCaseRoutes } from './cases/deskRoutes';
+import { caseRoutes } from './cases/routes';
+import { caseSocketRoutes } from './caseSockets/routes';
 import type { Context } from './context';
 import { contractRoutes } from './contracts/routes';
 import { feedbackRoutes } from './feedback/routes';
@@ -9,8 +12,11 @@ import { type App, createApp } from './http/createApp';
 import { landlineRoutes } from './landline/routes';
 import { outageRoutes } from './outages/routes';
 import { createStatusBoard } from './outages/statusBoard';
+import { passkeyRoutes } from './passkeys/routes';
 import { answerProbe } from './probe/route';
+import { promotionRoutes } from './promotions/routes';
 import { signInRoutes } from './signIn/routes';
+import { speedTestRoutes } from './speedTest/routes';
 
 /** The whole API, not yet listening. */
 export async function buildApp(context: Context): Promise<App> {
@@ -27,6 +33,12 @@ export async function buildApp(context: Context): Promise<App> {
   accountRoutes(app, context);
   contractRoutes(app, context);
   landlineRoutes(app, context);
+  passkeyRoutes(app, context);
+  caseRoutes(app, context);
+  deskCaseRoutes(app, context);
+  speedTestRoutes(app, context);
   await helpRoutes(app, context);
+  await promotionRoutes(app, context);
+  await caseSocketRoutes(app, context);
   return app;
 }

@@ -75,7 +75,7 @@ test('keeps answering while the database is down, and catches up', async () => {
   expect((await first.request('GET', '/health')).status).toBe(503);
   expect(
     (await first.desk('PUT', '/desk/outages/lost', sampleNotice())).body.code,
-  ).toBe('server_error');
+  ).toBe('database_unavailable');
   await expect(startTestServer({ databaseUrl: postgres.url })).rejects.toThrow(
     'Cannot connect to DATABASE_URL',
   );

@@ -15,6 +15,11 @@ export interface Settings {
   secretKey: string;
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   trustProxy?: string[];
+  androidAppId?: string;
+  /** SHA-256 fingerprints of the app's signing certificates, as AB:CD:… */
+  androidCertificates?: string[];
+  /** The team id, a dot and the bundle id. */
+  iosAppId?: string;
 }
 
 interface Rule {
@@ -48,6 +53,8 @@ function isAddressOrRange(text: string) {
   );
 }
 
+const FINGERPRINT = /^[\da-f]{2}(:[\da-f]{2}){31}$/i;
+
 const rules = {
   HOST: matching(/^[\w.:%-]+$/, 'an IP address or a host name'),
   PORT: {
@@ -73,6 +80,18 @@ const rules = {
     expected: "your proxies' IP addresses or ranges, separated by commas",
     accepts: value => splitList(value).every(isAddressOrRange),
   },
+  ANDROID_APP_ID: matching(
+    /^[a-z]\w*(\.[a-z]\w*)+$/i,
+    "the app's package name, such as com.example.helper",
+  ),
+  ANDROID_CERT_SHA256: {
+    expected: 'fingerprints of 32 bytes as AB:CD:…, separated by commas',
+    accepts: value => splitList(value).every(each => FINGERPRINT.test(each)),
+  },
+  IOS_APP_ID: matching(
+    /^[A-Z\d]{10}\.[A-Za-z\d.-]+$/,
+    'the team id and the bundle id, such as ABCDE12345.com.example.helper',
+  ),
 } satisfies Record<string, Rule>;
 
 /** Names every missing or bad setting at once, and never shows a value. */
@@ -95,6 +114,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   }
 
   const proxies = optional('TRUST_PROXY');
+  // Either is useless without the other.
+  const android =
+    env.ANDROID_APP_ID || env.ANDROID_CERT_SHA256 ? required : optional;
+  const certificates = android('ANDROID_CERT_SHA256')?.toUpperCase();
   const settings = {
     host: optional('HOST') ?? '127.0.0.1',
     port: Number(optional('PORT') ?? 8080),
@@ -106,6 +129,9 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     deskToken: required('DESK_TOKEN'),
     secretKey: required('SECRET_KEY'),
     trustProxy: proxies ? splitList(proxies) : undefined,
+    androidAppId: android('ANDROID_APP_ID'),
+    androidCertificates: certificates ? splitList(certificates) : undefined,
+    iosAppId: optional('IOS_APP_ID'),
   };
   if (flaws.length > 0) {
     throw new StartError(flaws.join('\n'));

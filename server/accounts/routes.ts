@@ -1,4 +1,4 @@
-import { boolean, object } from 'yup';
+import { object } from 'yup';
 import {
   type Account,
   accountSchema,
@@ -11,6 +11,7 @@ import {
 import type { Context } from '../context';
 import type { ContractRow } from '../contracts/tables';
 import type { App } from '../http/createApp';
+import { deletedSchema } from '../http/schemas';
 import type { Session } from '../signIn/sessions';
 import { correctEmail, linkContract, unlinkContract } from './links';
 import { findLinkedContract } from './store';
@@ -70,7 +71,7 @@ export function accountRoutes(app: App, context: Context) {
       config,
       schema: {
         params: contractParams,
-        response: { 200: object({ deleted: boolean().required() }) },
+        response: { 200: deletedSchema },
       },
     },
     async ({ params }) => ({

@@ -1,6 +1,12 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import { withDeadlines } from './deadlines';
 import { connectEmbedded } from './embedded';
 import { createEvents, type Events } from './events';
 import { migrate } from './migrate';
@@ -13,6 +19,12 @@ export interface Database {
   close(): Promise<void>;
 }
 
+const createDb = (pool: PostgresPool): Db =>
+  new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
 export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>,
   log: Log,
@@ -21,10 +33,8 @@ export async function openDatabase(
   const connection = databaseUrl
     ? await connectPostgres(databaseUrl, listener, log)
     : await connectEmbedded(dataDir, listener);
-  const db: Db = new Kysely({
-    dialect: new PostgresDialect({ pool: connection.pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const { pool } = connection;
+  const db = createDb(databaseUrl ? withDeadlines(pool, log) : pool);
 
   async function close() {
     stop();
@@ -32,7 +42,8 @@ export async function openDatabase(
   }
 
   try {
-    await migrate(db);
+    // Without deadlines: a step may take long on a large table.
+    await migrate(createDb(pool));
   } catch (error) {
     await close();
     throw error;

@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
 import type { App } from '../http/createApp';
-import { Refused } from '../http/refusals';
+import { databaseUnavailable } from '../http/refusals';
 
 const PATIENCE_MS = 3000;
 
@@ -26,10 +26,7 @@ export function healthRoutes(app: App, { db }: Context) {
     },
     async () => {
       if (!(await isAnswering(db))) {
-        throw new Refused(503, {
-          code: 'database_unavailable',
-          message: 'The service is not ready. Please try again later.',
-        });
+        throw databaseUnavailable();
       }
       return { status: 'ok' };
     },

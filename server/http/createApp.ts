@@ -98,6 +98,11 @@ function asRefusal(error: FastifyError) {
 }
 
 function refuse(reply: FastifyReply, { status, headers, body }: Refused) {
+  const { raw } = reply.request;
+  if (raw.headers.upgrade) {
+    // Node has handed this connection over, so none of its timeouts apply.
+    reply.raw.once('finish', () => raw.socket.destroySoon());
+  }
   reply
     .code(status)
     .headers(headers)

@@ -27,6 +27,12 @@ export const serverFault = () =>
     message: 'Something went wrong on our side. Please try again later.',
   });
 
+export const databaseUnavailable = () =>
+  new Refused(503, {
+    code: 'database_unavailable',
+    message: 'The service is not ready. Please try again later.',
+  });
+
 const tooLarge = { code: 'too_large', message: 'The request is too large.' };
 const unreadable: Record<number, Refusal> = {
   408: { code: 'too_slow', message: 'The request took too long to arrive.' },

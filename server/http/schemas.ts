@@ -1,11 +1,35 @@
 import {
   type AnySchema,
   ArraySchema,
+  boolean,
+  type InferType,
   type ISchema,
+  object,
   ObjectSchema,
+  string,
   ValidationError,
 } from 'yup';
+import { idField } from '../../contract/fields';
 import { invalid } from './refusals';
+
+export const idParams = object({ id: idField().required() });
+export const deletedSchema = object({ deleted: boolean().required() });
+
+/** For a query, whose values are all text. */
+export const wholeNumberText = (max: number) =>
+  string().test(
+    'whole-number',
+    `Use a whole number from 0 to ${max}.`,
+    text => text === undefined || (/^\d+$/.test(text) && Number(text) <= max),
+  );
+
+/** The body of a PUT may repeat the id, but not contradict it. */
+export function withPathId<T extends { id?: string }>(body: T, id: string) {
+  if (body.id !== undefined && body.id !== id) {
+    throw invalid('This differs from the id in the address.', 'id');
+  }
+  return { ...body, id };
+}
 
 const WRONG_TYPE = 'This is the wrong kind of value.';
 const UNKNOWN_FIELD = 'This holds a field that we do not know.';
@@ -27,7 +51,10 @@ const isDeeperThan = (depth: number, value: unknown): boolean =>
     Object.values(value).some(part => isDeeperThan(depth - 1, part)));
 
 /** Converts nothing and drops undeclared fields. Throws `Refused`. */
-export function checkInput<T>(schema: AnySchema<T>, input: unknown): T {
+export function checkInput<Schema extends AnySchema>(
+  schema: Schema,
+  input: unknown,
+): InferType<Schema> {
   if (isDeeperThan(MAX_DEPTH, input)) {
     throw invalid(`Nest at most ${MAX_DEPTH} levels deep.`);
   }
@@ -43,7 +70,7 @@ export function checkInput<T>(schema: AnySchema<T>, input: unknown): T {
     }
     throw invalid(quietMessages[type] ?? message, path || undefined);
   }
-  return declaredPart(schema, input) as T;
+  return declaredPart(schema, input) as InferType<Schema>;
 }
 
 /** yup's `stripUnknown` needs casting, which also converts values. */

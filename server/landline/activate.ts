@@ -4,10 +4,11 @@ import {
   type ResumeRequest,
 } from '../../contract/landline';
 import { type Limit, TooManyAttempts } from '../attempts/limiter';
+import { today } from '../clock';
 import type { Context } from '../context';
 import { takeTurns } from '../database/takeTurns';
 import { hashActivationCode } from '../secrets';
-import { describeLine, failure, today } from './replies';
+import { describeLine, failure } from './replies';
 import { findLine, type Line, saveActivation } from './store';
 import type { ActivationRow } from './tables';
 

@@ -1,9 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
 import type {
   ActivationReply,
   LandlineErrorCode,
   PhoneSettings,
 } from '../../contract/landline';
+import { today } from '../clock';
 import type { Context } from '../context';
 import type { ContractNumberRow } from '../contracts/tables';
 import { decryptSipPassword } from '../secrets';
@@ -20,10 +20,6 @@ const reasons: Record<LandlineErrorCode, string> = {
   in_use_elsewhere: 'Your landline is already set up on another router.',
   code_required: 'Enter the activation code from your contract letter.',
 };
-
-/** In the server's time zone. */
-export const today = ({ clock }: Context) =>
-  formatISO(clock.now(), { representation: 'date' });
 
 export const failure = (
   context: Context,

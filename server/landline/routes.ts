@@ -5,10 +5,11 @@ import {
   landlineSchema,
   resumeRequestSchema,
 } from '../../contract/landline';
+import { today } from '../clock';
 import type { Context } from '../context';
 import type { App } from '../http/createApp';
 import { activate } from './activate';
-import { describeLine, today } from './replies';
+import { describeLine } from './replies';
 import { findLine } from './store';
 
 export function landlineRoutes(app: App, context: Context) {

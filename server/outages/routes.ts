@@ -1,14 +1,14 @@
-import { array, boolean, object } from 'yup';
+import { array, object } from 'yup';
 import { idField } from '../../contract/fields';
 import { outageNoticeSchema } from '../../contract/outage';
 import type { Context } from '../context';
 import type { App } from '../http/createApp';
 import { invalid } from '../http/refusals';
+import { deletedSchema, idParams as params, withPathId } from '../http/schemas';
 import type { StatusBoard } from './statusBoard';
 import { deleteNotice, listNotices, saveNotice } from './store';
 
 const config = { access: 'desk' } as const;
-const params = object({ id: idField().required() });
 
 export function outageRoutes(app: App, context: Context, board: StatusBoard) {
   app.get(
@@ -35,14 +35,11 @@ export function outageRoutes(app: App, context: Context, board: StatusBoard) {
       },
     },
     async ({ params: { id }, body }) => {
-      const { startsAt, expectedEndAt } = body;
-      if (body.id !== undefined && body.id !== id) {
-        throw invalid('This differs from the id in the address.', 'id');
-      }
+      const notice = withPathId(body, id);
+      const { startsAt, expectedEndAt } = notice;
       if (expectedEndAt && Date.parse(expectedEndAt) < Date.parse(startsAt)) {
         throw invalid('The end cannot be before the start.', 'expectedEndAt');
       }
-      const notice = { ...body, id };
       await saveNotice(context, notice);
       await board.refresh();
       return notice;
@@ -55,7 +52,7 @@ export function outageRoutes(app: App, context: Context, board: StatusBoard) {
       config,
       schema: {
         params,
-        response: { 200: object({ deleted: boolean().required() }) },
+        response: { 200: deletedSchema },
       },
     },
     async request => {

@@ -7,7 +7,7 @@ import { takeTurns } from '../database/takeTurns';
 import { Refused } from '../http/refusals';
 import { keyedHash } from '../keyedHash';
 import type { SendMail } from '../mail';
-import { createSession } from './sessions';
+import { createSession, findRepeatedSession } from './sessions';
 
 export const CODE_MINUTES = 10;
 export const TRIES_PER_CODE = 5;
@@ -95,10 +95,17 @@ export async function redeemCode(
   context: Context,
   email: string,
   code: string,
+  attemptId?: string,
 ) {
   const emailHash = hashEmail(context, email);
+  const attempt = { id: attemptId, proof: `${email} ${code}` };
   // A wrong code is returned and not thrown, or its count would be rolled back.
   const token = await takeTurns(context.db, emailHash, async db => {
+    const inTurn = { ...context, db };
+    const repeated = await findRepeatedSession(inTurn, attempt);
+    if (repeated) {
+      return repeated;
+    }
     const stored = await db
       .selectFrom('signInCodes')
       .selectAll()
@@ -126,8 +133,7 @@ export async function redeemCode(
       .deleteFrom('signInCodes')
       .where('emailHash', '=', emailHash)
       .execute();
-    const inTurn = { ...context, db };
-    return createSession(inTurn, await ensureAccount(inTurn, email));
+    return createSession(inTurn, await ensureAccount(inTurn, email), attempt);
   });
   if (!token) {
     throw wrongCode();

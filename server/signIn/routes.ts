@@ -61,6 +61,7 @@ export function signInRoutes(app: App, context: Context) {
         context,
         normalizeEmail(body.email),
         normalizeSignInCode(body.code),
+        body.attemptId,
       ),
     }),
   );

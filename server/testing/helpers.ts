@@ -53,3 +53,12 @@ export const sampleFeedback = (changes = {}) => ({
   at: '2020-01-01T08:00:00.000Z',
   ...changes,
 });
+
+export const samplePromotion = (changes = {}) => ({
+  title: 'Fibre for the price of DSL',
+  body: 'Change now and keep your price for a year.',
+  imageUrl: 'https://provider.example/fibre.png',
+  validUntil: '2999-12-31',
+  url: 'https://provider.example/fibre',
+  ...changes,
+});

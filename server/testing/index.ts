@@ -33,6 +33,7 @@ export async function startTestServer({
     dataDir: storage?.dataDir ?? '',
     databaseUrl: storage?.databaseUrl,
     smtpUrl: mailbox.url,
+    publicUrl: 'http://localhost',
     ...overrides,
   };
   const logs: string[] = [];

@@ -29,4 +29,14 @@ export async function up(db: Kysely<unknown>) {
       'position',
     ])
     .execute();
+  await db.schema
+    .createIndex('contracts_by_activation_code')
+    .on('contracts')
+    .column('activation_code_hash')
+    .execute();
+  await db.schema
+    .createIndex('contract_numbers_by_phone_number')
+    .on('contract_numbers')
+    .column('phone_number')
+    .execute();
 }
