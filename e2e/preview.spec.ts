@@ -1,6 +1,9 @@
 import { sendOverNode } from '../cli/nodeHttp';
 import { enrolDemoCustomers } from '../preview/host/demoCustomers';
+import { publishDemoPromotions } from '../preview/host/demoPromotions';
+import { publish } from '../src/services/promotions/testing/publish';
 import { expect, shot, test } from './testing';
+import { signIn } from './testing/account';
 
 test.use({ startPath: '/', viewport: { width: 1440, height: 940 } });
 
@@ -91,8 +94,11 @@ test('the host refuses other sites and bad changes', async ({
     change({ faults: ['line_down', 'unheard_of'] }),
     change({ phone: { signalDbm: 'loud' } }),
     change({ telephony: { slots: 'half' } }),
+    change({ switches: { lineMbps: 0 } }),
   ]);
-  expect(replies.map(reply => reply.status)).toEqual([403, 403, 400, 400, 400]);
+  expect(replies.map(reply => reply.status)).toEqual([
+    403, 403, 400, 400, 400, 400,
+  ]);
   expect(home.faults).toEqual([]);
 });
 
@@ -169,4 +175,76 @@ test('the telephony controls and the router follow each other', async ({
   await shot(page, 'preview-landline');
   await press('No numbers');
   await expect(page.getByText('No phone accounts')).toBeVisible();
+});
+
+test('the line speed and the camera can be set', async ({ page, home }) => {
+  await page.getByLabel('Line speed').selectOption('50 Mbit/s');
+  await page.getByRole('tab', { name: 'Label and landline' }).click();
+  await page.getByLabel('Camera').selectOption('No camera');
+  await expect
+    .poll(() => [home.switches.lineMbps, home.phone.settings.camera])
+    .toEqual([50, 'missing']);
+});
+
+test('a field’s focus ring follows its rounded box', async ({ page }) => {
+  const app = appIn(page);
+  await app.getByRole('tab', { name: 'Help' }).click();
+  const input = app.locator('input');
+  await input.focus();
+  await expect(input).toHaveCSS('outline-style', 'none');
+  await expect(input.locator('..')).toHaveCSS('outline-style', 'solid');
+  await shot(page, 'preview-focus');
+});
+
+test('the demo’s promotions have pictures and pages', async ({
+  page,
+  server,
+}) => {
+  await publishDemoPromotions(server.desk);
+  try {
+    await page.getByRole('button', { name: 'Restart app' }).click();
+    const app = appIn(page);
+    await app.getByRole('button', { name: /Move up to fibre/ }).click();
+    await expect(app.frameLocator('iframe').getByRole('heading')).toHaveText(
+      'Move up to fibre',
+    );
+    await shot(page, 'preview-promotion-page');
+    await app.getByRole('button', { name: 'See all promotions' }).click();
+    const cards = app.getByRole('button', { name: /Valid until/ });
+    await expect(cards.locator('img[src^="data:image/svg"]')).toHaveCount(2);
+    await expect(app.getByText('Free calls abroad')).toHaveCount(0);
+    await shot(page, 'preview-promotions');
+  } finally {
+    await publish(server);
+  }
+});
+
+test('the desk shows a case’s analysis, replies and sets the status', async ({
+  page,
+  server,
+  home,
+}) => {
+  const app = appIn(page);
+  await signIn(app, server, await server.addContract());
+  await home.setFaults(['line_down']);
+  await checkButton(page).click();
+  await app.getByRole('button', { name: 'Send to support' }).click();
+  await app.getByRole('button', { name: 'Send case' }).click();
+  const title = await app
+    .getByRole('heading', { name: /^Case C-/ })
+    .innerText();
+
+  await page.getByRole('tab', { name: 'Support desk' }).click();
+  const desk = page.getByRole('region', { name: title });
+  await expect(desk.getByRole('row', { name: /line_sync fail/ })).toBeVisible();
+  await desk.getByRole('button', { name: 'Send reply' }).click();
+  await expect(desk.getByRole('alert')).toContainText('Write a message.');
+  await desk.getByLabel('Reply as support').fill('Is the <b>cable</b> in?');
+  await desk.getByRole('button', { name: 'Send reply' }).click();
+  await expect(app.getByText('Is the <b>cable</b> in?')).toBeVisible();
+  await desk.getByLabel('Status').selectOption('Waiting for the customer');
+  await expect(
+    app.getByRole('status').getByText('Waiting for you'),
+  ).toBeVisible();
+  await shot(page, 'preview-desk');
 });

@@ -14,6 +14,7 @@ import type { JoinAnswer, WifiCredentials } from '../src/services/ports/wifi';
 
 export const HOME_PATH = '/api/home';
 export const HOME_SOCKET_PATH = '/api/home/changes';
+export const DESK_CASES_PATH = '/api/desk/cases';
 export const PHONE_SOCKET_PATH = '/api/phone';
 
 export type Light = 'on' | 'blinking' | 'off';

@@ -137,6 +137,7 @@ export async function startHome(options: HomeOptions) {
     router,
     phone,
     clock,
+    desk: options.desk,
     /** May be changed at any time. */
     roundTrip,
     /** The phone's latest 1,000, oldest first. */

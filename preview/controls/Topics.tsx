@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DeskPanel } from './panels/DeskPanel';
 import { FaultsPanel } from './panels/FaultsPanel';
 import { LabelPanel } from './panels/LabelPanel';
 import { LetterPanel } from './panels/LetterPanel';
@@ -6,7 +7,12 @@ import { MailPanel } from './panels/MailPanel';
 import { TelephonyPanel } from './panels/TelephonyPanel';
 import type { HomeControls } from './useHome';
 
-const TOPICS = ['Faults', 'Letter and mail', 'Label and landline'] as const;
+const TOPICS = [
+  'Faults',
+  'Letter and mail',
+  'Label and landline',
+  'Support desk',
+] as const;
 
 export function Topics({
   onResetData,
@@ -65,6 +71,7 @@ export function Topics({
             <TelephonyPanel {...controls} letterNumber={letter.numbers[0]} />
           </>
         )}
+        {topic === 'Support desk' && <DeskPanel />}
       </div>
     </div>
   );

@@ -1,3 +1,4 @@
+@import './desk.css';
 @import './frame.css';
 @import './topics.css';
 

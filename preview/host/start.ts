@@ -6,6 +6,7 @@ import type { Mailbox } from '../../simulator/mailbox';
 import { MAX_REPLY_BYTES } from '../../src/services/ports/http';
 import { PHONE_SOCKET_PATH } from '../protocol';
 import { addControlRoutes } from './controlRoutes';
+import { addDeskRoutes } from './deskRoutes';
 import { servePhone } from './phoneSocket';
 
 interface PreviewOptions {
@@ -46,6 +47,7 @@ export async function startPreview({
   });
   await app.register(serveFiles, { root: pagesFolder });
   addControlRoutes(app, home, mailbox);
+  addDeskRoutes(app, home.desk);
   app.get(PHONE_SOCKET_PATH, { websocket: true }, socket =>
     servePhone(socket, home),
   );
