@@ -19,6 +19,48 @@ import {
 
 test.use({ homeOptions: QUICK_HOME });
 
+/** For kinds of router that the simulator does not have. */
+async function rewordRouter(page, from, to) {
+  await page.routeWebSocket(/./, phone => {
+    phone
+      .connectToServer()
+      .onMessage(message => phone.send(String(message).replaceAll(from, to)));
+  });
+  await page.reload();
+}
+
+test('a router without telephony says so before the code', async ({
+  page,
+  server,
+  home,
+}) => {
+  await rewordRouter(page, 'X_VoIP', 'X_Other');
+  const contract = await server.addContract();
+  await signIn(page, server, contract);
+  await openLandline(page);
+  await sees(page, 'This router shows no phone function');
+  await shot(page, 'landline-no-telephony');
+  await tap(page, 'Enter the settings by hand');
+  await sendCode(page, contract.activation_code);
+  await expect(text(page, 'router or phone adapter')).toBeVisible();
+  expect(numbersIn(home)).toEqual([]);
+});
+
+test('a router that takes only a dialled code asks for no button', async ({
+  page,
+  server,
+  home,
+}) => {
+  await rewordRouter(page, 'button,dtmf', 'dtmf');
+  home.router.update({ secondFactor: { mode: 'phone_writes' } });
+  await activate({ page, server, home });
+  await sees(page, 'Confirm on a connected phone');
+  await expect(text(page, '*14048')).toBeVisible();
+  await shot(page, 'landline-dial');
+  home.router.pressButton();
+  await sees(page, 'Connect your phone');
+});
+
 test('an unknown router password leads to the settings by hand', async ({
   page,
   server,
@@ -94,7 +136,7 @@ test('a confirmation that runs out can be tried again', async ({
   await page.clock.install();
   await sendCode(page, contract.activation_code);
   await sees(page, 'Press a button on your router');
-  await waitOut(page, 'No button was pressed in time');
+  await waitOut(page, 'The time to confirm ran out');
   await shot(page, 'landline-button-expired');
   await tap(page, 'Try again');
   await sees(page, 'Press a button on your router');
