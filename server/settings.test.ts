@@ -25,7 +25,22 @@ test('reads a list of proxies', () => {
   ).toEqual(['127.0.0.0/8', '::1']);
 });
 
+test("needs Android's package name and fingerprints together", () => {
+  const ANDROID_APP_ID = 'example.helper';
+  const fingerprint = Array(32).fill('ab').join(':');
+  expect(() => readSettings({ ...secrets, ANDROID_APP_ID })).toThrow(
+    'ANDROID_CERT_SHA256 is missing',
+  );
+  const env = { ...secrets, ANDROID_APP_ID, ANDROID_CERT_SHA256: fingerprint };
+  expect(readSettings(env).androidCertificates).toEqual([
+    fingerprint.toUpperCase(),
+  ]);
+});
+
 test.each([
+  ['ANDROID_APP_ID', 'two words'],
+  ['ANDROID_CERT_SHA256', 'FB:FB'],
+  ['IOS_APP_ID', 'org.provider.app'],
   ['HOST', 'two words'],
   ['PORT', '65536'],
   ['PORT', '80a'],

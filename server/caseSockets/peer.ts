@@ -28,8 +28,10 @@ export class Peer {
     this.nextBeatAt = clock.now() + HEARTBEAT_MS;
     socket.on('ping', () => this.admitFrame());
     socket.on('pong', () => {
+      if (this.hasAnswered) {
+        this.admitFrame();
+      }
       this.hasAnswered = true;
-      this.admitFrame();
     });
   }
 

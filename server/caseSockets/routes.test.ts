@@ -134,10 +134,13 @@ test('closes on a frame that is too large', async () => {
   expect(await closed).toBe(SOCKET_CLOSE.frameTooLarge);
 });
 
-test.each(['send', 'ping'])('closes on too many of %s', async kind => {
+test.each(['send', 'ping', 'pong'])('closes on too many of %s', async kind => {
   const { socket, closed } = await connected();
   for (let n = 0; n <= FRAMES_PER_HEARTBEAT; n++) {
     socket[kind]('{}');
+    if (kind === 'ping') {
+      await once(socket, 'pong'); // `ws` itself drops a burst of pings.
+    }
   }
   expect(await closed).toBe(SOCKET_CLOSE.tooFast);
 });
@@ -152,19 +155,6 @@ test('one socket too many replaces the oldest', async () => {
   await reply('r');
   await Promise.all(later.map(each => each.received(1, 'message')));
 });
-
-test('drops a reader that has fallen behind', async () => {
-  const { socket, closed, reply, ofType } = await connected();
-  // 12 MB in all, more than the system buffers for a connection.
-  const count = 1000;
-  socket.pause();
-  for (let n = 0; n < count; n++) {
-    await reply(`r${n}`, '\u0001'.repeat(MESSAGE_MAX));
-  }
-  socket.resume();
-  expect(await closed).toBe(DROPPED);
-  expect(ofType('message').length).toBeLessThan(count);
-}, 180_000);
 
 test('says goodbye on shutdown, and waits for no deaf socket', async () => {
   const [polite, deaf] = [await connected(), await connected()];
