@@ -26,7 +26,7 @@ import {
 import type { NetworkEdit } from '../../services/wifiSettings/wifiSettings';
 import { usePalette } from '../../theme';
 import { bandName, describeEdit } from './describeEdit';
-import { WriteFailure } from './Trouble';
+import { announceFailure, WriteFailure } from './Trouble';
 import { useRouterWrite } from './useRouterWrite';
 
 interface Props {
@@ -51,6 +51,7 @@ export function NetworkCard({ network, othersOn }: Props) {
   const save = useMutation({
     mutationFn: (edit: NetworkEdit) =>
       write(client => wifiSettings.save(client, network, edit)),
+    onError: announceFailure,
   });
 
   const isOn = (radio: Radio) => switched[radio.instance] ?? radio.enabled;

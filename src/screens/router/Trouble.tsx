@@ -4,8 +4,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextLink } from '../../components/TextLink';
+import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useRouterAction } from '../../hooks/useRouterAction';
+import { i18n } from '../../i18n';
 import { describeError } from '../../services/describeError';
 import { isRouterError } from '../../services/router/errors';
 
@@ -22,6 +24,13 @@ function InstructionLink({ id, label }: { id: string; label: string }) {
       onPress={() => navigation.navigate('Instruction', { instructionId: id })}
     />
   );
+}
+
+/** The notice in a long form may be scrolled out of sight. */
+export function announceFailure(error: Error) {
+  if (!isRouterError(error, 'cancelled')) {
+    showToast(i18n.t('router.access.failed'), 'fault');
+  }
 }
 
 export function WriteFailure({ error, byHand }: Props) {

@@ -27,7 +27,7 @@ export function useRouterWrite() {
   const showDialog = useDialog();
 
   async function getApproval(client: RouterClient) {
-    const request = await client.startConfirmation(true);
+    const request = await client.startConfirmation();
     if (request.state === 'confirmed') {
       return;
     }

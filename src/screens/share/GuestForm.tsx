@@ -17,7 +17,7 @@ import { type Timer, TIMER_MS } from '../../services/share/guestShare';
 import { generatePassword } from '../../services/share/password';
 import type { GuestState } from '../../services/share/shares';
 import type { NameAndPassword } from '../../services/wifiSettings/networks';
-import { WriteFailure } from '../router/Trouble';
+import { announceFailure, WriteFailure } from '../router/Trouble';
 import { useRouterWrite } from '../router/useRouterWrite';
 
 const TIMERS = Object.keys(TIMER_MS) as Timer[];
@@ -45,6 +45,7 @@ export function GuestForm({ state, hidden, onChanged }: Props) {
   const start = useMutation({
     mutationFn: (login: NameAndPassword) =>
       write(client => shares.start(client, { ...login, timer })),
+    onError: announceFailure,
     onSettled: onChanged,
   });
   const submit = handleSubmit(login => start.mutate(login));
@@ -62,6 +63,13 @@ export function GuestForm({ state, hidden, onChanged }: Props) {
 
   return hidden ? null : (
     <Card>
+      <ToggleRow
+        label={t('share.toggle')}
+        hint={t(start.isPending ? 'share.switching' : 'share.offHint')}
+        value={false}
+        disabled={start.isPending}
+        onChange={() => submit()}
+      />
       <FormField
         control={control}
         name="ssid"
@@ -107,12 +115,10 @@ export function GuestForm({ state, hidden, onChanged }: Props) {
         </AppText>
       )}
       <WriteFailure error={start.error} byHand="guest_wifi_by_hand" />
-      <ToggleRow
-        label={t('share.toggle')}
-        hint={t(start.isPending ? 'share.switching' : 'share.offHint')}
-        value={false}
-        disabled={start.isPending}
-        onChange={() => submit()}
+      <Button
+        label={t('share.switchOn')}
+        busy={start.isPending}
+        onPress={submit}
       />
     </Card>
   );

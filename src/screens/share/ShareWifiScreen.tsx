@@ -30,10 +30,7 @@ export function ShareWifiScreen() {
     LOOK_EVERY_MS,
   );
   const readAgain = () => refetch();
-  useEffect(
-    () => shares.all.subscribe(() => void refetch()),
-    [shares, refetch],
-  );
+  useEffect(() => shares.all.subscribe(() => refetch()), [shares, refetch]);
 
   return (
     <Screen
