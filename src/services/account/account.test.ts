@@ -95,6 +95,23 @@ test('a used code is not lost when the account cannot be read', async () => {
   expect(app.account.current.get().email).toBe(email);
 });
 
+test('a used code is not lost with the reply to it', async () => {
+  let cut = true;
+  const app = await launch(async (request, send) => {
+    const result = await send(request);
+    return cut && request.url.endsWith('/verify')
+      ? { failure: 'timeout' }
+      : result;
+  });
+  const { email } = await world.server.addContract();
+  await expect(signIn(app, { email })).rejects.toMatchObject({
+    kind: 'timeout',
+  });
+  cut = false;
+  await app.account.verifyCode(email, world.server.mailedCode(email));
+  expect(app.account.current.get().email).toBe(email);
+});
+
 test('refresh picks up a link that support undid', async () => {
   const { account, analysis, contract } = await launchLinked();
   const path = `/desk/contracts/${contract.customer_number}/link`;

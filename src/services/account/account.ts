@@ -9,12 +9,13 @@ import { t } from '../../i18n';
 import { type Api, type ApiCall, ApiError } from '../api/api';
 import { createObservable, type Observable } from '../observable';
 import type { Device } from '../ports';
+import { randomId } from '../randomId';
 import type { Storage, Store } from '../storage/storage';
 import { createQueue } from '../tasks';
 import { createTokens, needsSignIn } from './tokens';
 
 interface Parts {
-  device: Pick<Device, 'keychain'>;
+  device: Pick<Device, 'keychain' | 'randomBytes'>;
   storage: Storage;
   api: Api;
   /** Where the outage check looks for the customer's postcode. */
@@ -51,6 +52,8 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
   const inOrder = createQueue();
   /** A code works once, so its token is kept until the account is saved. */
   let verified: { email: string; token: string } | null = null;
+  /** Lets this phone alone repeat a verification whose reply was lost. */
+  let attemptId: string | undefined;
 
   async function save(next: Account | null) {
     const before = current.get();
@@ -128,15 +131,17 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
       }),
 
     async verifyCode(email: string, code: string) {
+      attemptId ??= randomId(device);
       const { token } =
         verified?.email === email
           ? verified
           : await api({
               path: '/auth/otp/verify',
-              body: { email, code },
+              body: { email, code, attemptId },
               reply: sessionSchema,
             });
       verified = { email, token };
+      attemptId = undefined;
       try {
         const account = await api({
           path: '/account',
