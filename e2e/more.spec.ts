@@ -5,7 +5,7 @@ import { expect, shot, test } from './testing';
 import { button, heading, openTab, tap } from './testing/app';
 
 /** Uses the app's services on another phone, then moves its data to this one. */
-async function arriveAfter({ page, home, server }, use) {
+async function arriveAfter({ page, home, server }, prepare) {
   const device = createSimulatedDevice(home);
   const app = await createServices(device, provider);
   const contract = await server.addContract();
@@ -15,7 +15,7 @@ async function arriveAfter({ page, home, server }, use) {
   await app.account.linkCustomerNumber(contract.customer_number);
   const client = await app.router.find();
   await app.router.logIn(client, home.router.state.login.password);
-  await use(app, client);
+  await prepare(app, client);
 
   const entries = Object.entries(device.memory).flatMap(([kind, saved]) =>
     [...saved].map(([key, value]) => [`${kind}:${key}`, value]),
@@ -99,7 +99,7 @@ test('clearing switches the guest WiFi off and empties the screens at once', asy
   await expect(page.getByText('None yet.')).toBeVisible();
   await expect(page.getByText(email)).toBeVisible();
   expect(guestIsOn(home)).toBe(false);
-  expect(await onPhone(page)).not.toMatch(/Visitors|Upstairs|FRITZ/i);
+  expect(await onPhone(page)).not.toMatch(/Visitors|Upstairs|Example Box/i);
 
   await openTab(page, 'Home');
   await tap(page, /Optimize WiFi/);

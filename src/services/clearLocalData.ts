@@ -22,5 +22,7 @@ export async function clearLocalData(services: Services) {
   await services.help.clearCache();
   await services.promotions.clearCache();
 
+  // A damaged store no longer names its keychain entries.
+  await account.keepOnlySessionInKeychain();
   await storage.removeDamaged();
 }

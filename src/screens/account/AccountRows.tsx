@@ -1,18 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { PasskeyList } from './PasskeyList';
 
 export function AccountRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showDialog = useDialog();
   const { account } = useServices();
   const current = useObserved(account.current);
   const sessionEnded = useObserved(account.sessionEnded);
   const openSignIn = () => navigation.navigate('SignIn');
+  const openPasskeys = () =>
+    showDialog(t('account.passkeys.title'), close => (
+      <>
+        <PasskeyList />
+        <Button kind="plain" label={t('common.done')} onPress={close} />
+      </>
+    ));
 
   if (!current) {
     return (
@@ -50,6 +61,12 @@ export function AccountRows() {
           onPress={openSignIn}
         />
       )}
+      <MenuRow
+        icon="fingerprint"
+        title={t('account.passkeys.title')}
+        subtitle={t('account.passkeys.purpose')}
+        onPress={openPasskeys}
+      />
     </Column>
   );
 }

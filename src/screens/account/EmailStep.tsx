@@ -1,11 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema, normalizeEmail } from '../../../contract/account';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/Field';
 import { useServices } from '../../hooks/useServices';
+import { type Method, MethodSwitch } from './MethodSwitch';
+import { PasskeySignIn } from './PasskeySignIn';
 import { StepCard, StepFailure } from './StepCard';
 
 const resolver = yupResolver(codeRequestSchema);
@@ -15,9 +18,11 @@ interface Props {
   onSent(email: string, validForMinutes: number): void;
 }
 
+/** Holds the switch to a passkey too, so that a typed address outlasts it. */
 export function EmailStep({ initialEmail, onSent }: Props) {
   const { t } = useTranslation();
   const { account } = useServices();
+  const [method, setMethod] = useState<Method>('email');
   const { control, handleSubmit } = useForm({
     resolver,
     defaultValues: { email: initialEmail },
@@ -29,8 +34,27 @@ export function EmailStep({ initialEmail, onSent }: Props) {
   const submit = handleSubmit(
     ({ email }) => request.isPending || request.mutate(normalizeEmail(email)),
   );
+  const methodSwitch = account.passkeys.isSupported() && (
+    <MethodSwitch value={method} onChange={setMethod} />
+  );
+
+  if (method === 'passkey') {
+    return (
+      <StepCard
+        top={methodSwitch}
+        title={t('account.passkeys.signIn.title')}
+        text={t('account.passkeys.signIn.text')}
+      >
+        <PasskeySignIn />
+      </StepCard>
+    );
+  }
   return (
-    <StepCard title={t('account.email.title')} text={t('account.email.text')}>
+    <StepCard
+      top={methodSwitch}
+      title={t('account.email.title')}
+      text={t('account.email.text')}
+    >
       <FormField
         control={control}
         name="email"

@@ -6,14 +6,17 @@ import { Notice } from '../../components/Notice';
 import { describeError } from '../../services/describeError';
 
 interface Props {
+  /** Goes above the title. */
+  top?: ReactNode;
   title: string;
   text: string;
   children: ReactNode;
 }
 
-export function StepCard({ title, text, children }: Props) {
+export function StepCard({ top, title, text, children }: Props) {
   return (
     <Card>
+      {top}
       <Column gap={4}>
         <AppText size="title">{title}</AppText>
         <AppText size="small" tone="secondary">

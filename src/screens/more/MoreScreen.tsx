@@ -4,6 +4,7 @@ import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
 import { AccountRows } from '../account/AccountRows';
+import { PasskeyOffer } from '../account/PasskeyOffer';
 import { ClearDataRow } from './ClearDataRow';
 import { SavedRouterRow } from './SavedRouterRow';
 import { SignOutRow } from './SignOutRow';
@@ -14,6 +15,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   return (
     <Screen title={t('more.title')}>
+      <PasskeyOffer />
       <Column>
         <AccountRows />
         <SavedRouterRow />

@@ -7,6 +7,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/Layout';
 import { RemoteImage } from '../../device/RemoteImage';
+import { useObserved } from '../../hooks/useObserved';
+import { useServices } from '../../hooks/useServices';
 import { formatDate } from '../../i18n/format';
 import { endOf } from '../../services/promotions/promotions';
 import { usePalette } from '../../theme';
@@ -21,12 +23,15 @@ export function PromotionCard({ promotion, banner }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { primary, secondaryText } = usePalette();
+  const copy = useObserved(useServices().promotions.copy);
   const open = () =>
     navigation.navigate('PromotionDetails', { promotionId: promotion.id });
   return (
     <Card onPress={open} style={styles.card}>
       <View style={[styles.frame, { backgroundColor: primary.tint }]}>
         <RemoteImage
+          // A picture that failed offline gets another try with each refresh.
+          key={copy?.fetchedAt}
           url={promotion.imageUrl}
           style={styles.picture}
           fallback={<Icon name="tag-outline" size={48} color={primary.text} />}

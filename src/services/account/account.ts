@@ -12,10 +12,11 @@ import type { Device } from '../ports';
 import { randomId } from '../randomId';
 import type { Storage, Store } from '../storage/storage';
 import { createQueue } from '../tasks';
+import { createPasskeys } from './passkeys';
 import { createTokens, needsSignIn } from './tokens';
 
 interface Parts {
-  device: Pick<Device, 'keychain' | 'randomBytes'>;
+  device: Pick<Device, 'keychain' | 'passkeys' | 'system' | 'randomBytes'>;
   storage: Storage;
   api: Api;
   /** Where the outage check looks for the customer's postcode. */
@@ -48,6 +49,7 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
     initial: false,
   });
   const sessionEnded = createObservable(false);
+  const passkeys = createPasskeys({ device, api, call, startSession });
   /** For changes on the phone only, so that none waits for the network. */
   const inOrder = createQueue();
   /** A code works once, so its token is kept until the account is saved. */
@@ -65,8 +67,23 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
     }
   }
 
+  async function startSession(token: string) {
+    const account = await api({
+      path: '/account',
+      reply: accountSchema,
+      token,
+    });
+    await inOrder(async () => {
+      await tokens.write(account.id, token);
+      await save(account);
+    });
+    sessionEnded.set(false);
+    return account;
+  }
+
   async function forget(accountId: string) {
     await save(null);
+    passkeys.withdrawOffer();
     await tokens.remove(accountId);
   }
 
@@ -120,6 +137,7 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
     /** True once the server has ended the session, until the next sign-in. */
     sessionEnded: sessionEnded as Observable<boolean>,
     welcomeSeen,
+    passkeys,
     /** With nobody signed in, rejects as the server would (`needsSignIn`). */
     call,
 
@@ -143,17 +161,9 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
       verified = { email, token };
       attemptId = undefined;
       try {
-        const account = await api({
-          path: '/account',
-          reply: accountSchema,
-          token,
-        });
-        await inOrder(async () => {
-          await tokens.write(account.id, token);
-          await save(account);
-        });
+        const account = await startSession(token);
         verified = null;
-        sessionEnded.set(false);
+        passkeys.offer();
         return account;
       } catch (error) {
         if (needsSignIn(error)) {
@@ -198,6 +208,17 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
       });
       tokens.revokeRetired().catch(() => undefined); // `refresh` tries again.
     },
+
+    /** The keychain cannot list its entries, so the token is put back. */
+    keepOnlySessionInKeychain: () =>
+      inOrder(async () => {
+        const id = current.get()?.id;
+        const token = id && (await tokens.read(id));
+        await device.keychain.removeAll();
+        if (id && token) {
+          await tokens.write(id, token);
+        }
+      }),
 
     async refresh() {
       await Promise.all([readAccount(), tokens.revokeRetired()]);
