@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createSimulatedDevice } from '../../../../simulator/device';
 import { entryFor, NEIGHBOUR, secondNumber, withProvider } from './customer';
 import { createMishaps } from './mishaps';
-import { parseEachDocumentOnce, wiredTo } from './wired';
+import { wiredTo } from './wired';
 
 const RUNS = 250;
 const HOMES_AT_ONCE = 10;
@@ -59,7 +59,6 @@ function respond(app, contract) {
 /** The runs are spread over several files, which Jest runs side by side. */
 export function testInterruptions(seed) {
   const { server, moveIn, launch, logIn } = withProvider();
-  parseEachDocumentOnce();
 
   /** A home is used for many runs, each with a new customer and phone. */
   async function openHome() {

@@ -1,4 +1,3 @@
-import { XMLParser } from 'fast-xml-parser';
 import { ROUTER_ADDRESS } from '../../../../simulator/network/situation';
 
 const lowerCased = (headers = {}) =>
@@ -28,17 +27,3 @@ export const wiredTo = (router, device) => ({
     return { ...reply, failure: null, headers: lowerCased(reply.headers) };
   },
 });
-
-/** App and router read the same few documents many thousand times. */
-export function parseEachDocumentOnce() {
-  const { parse } = XMLParser.prototype;
-  const byParser = new WeakMap();
-  XMLParser.prototype.parse = function (text, validate) {
-    const known = byParser.get(this) ?? new Map();
-    byParser.set(this, known);
-    if (!known.has(text)) {
-      known.set(text, parse.call(this, text, validate));
-    }
-    return known.get(text);
-  };
-}
