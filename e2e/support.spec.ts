@@ -233,7 +233,7 @@ test('a long thread opens at its end and scrolls back to its start', async ({
   await expect(async () => {
     await page.mouse.wheel(0, -600);
     await expect(text(page, 'Case number')).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [50] });
+  }).toPass({ intervals: [50], timeout: 45_000 });
   await expect(text(page, 'Reply 1.')).toHaveCount(1);
 });
 

@@ -50,12 +50,11 @@ export function useCaseForm(
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (FIELDS.some(field => values[field] !== before[field])) {
-          before = { ...values };
-          FIELDS.forEach(field =>
-            drafts.write(draftName(field), values[field] ?? ''),
-          );
-        }
+        // Suggested text that was never touched is no draft.
+        FIELDS.filter(field => values[field] !== before[field]).forEach(field =>
+          drafts.write(draftName(field), values[field] ?? ''),
+        );
+        before = { ...values };
       },
     });
   }, [drafts, start, subscribe]);

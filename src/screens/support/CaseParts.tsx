@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 45,
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'space-between',
     paddingLeft: 20,
     paddingRight: 4,

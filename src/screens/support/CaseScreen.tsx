@@ -108,7 +108,9 @@ function Thread({ caseId }: { caseId: string }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyle, styles.list]}
         ListHeaderComponent={
-          afterMessages ? <Column>{afterMessages}</Column> : null
+          afterMessages ? (
+            <Column style={styles.after}>{afterMessages}</Column>
+          ) : null
         }
         ListFooterComponent={beforeMessages}
         onEndReached={() => older.isPending || failure || older.mutate()}
@@ -136,5 +138,7 @@ function ClosedNote({ caseId }: { caseId: string }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 12, flexGrow: 1, justifyContent: 'flex-end' },
+  // The list does not measure gaps, so each row brings its own space.
+  list: { gap: 0, flexGrow: 1, justifyContent: 'flex-end' },
+  after: { paddingTop: 12 },
 });

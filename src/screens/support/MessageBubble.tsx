@@ -18,7 +18,7 @@ function Bubble({ id, from, body, sentAt, pending, refusal }: MessageView) {
       ? [styles.own, { backgroundColor: primary.tint }]
       : [styles.agent, { backgroundColor: card, borderColor: border }];
   return (
-    <Column gap={6}>
+    <Column gap={6} style={styles.row}>
       <Column gap={4} style={[styles.bubble, look]}>
         <AppText selectable>{body}</AppText>
         {pending ? (
@@ -49,6 +49,7 @@ function Bubble({ id, from, body, sentAt, pending, refusal }: MessageView) {
 export const MessageBubble = memo(Bubble);
 
 const styles = StyleSheet.create({
+  row: { paddingTop: 12 },
   bubble: {
     maxWidth: '85%',
     borderRadius: 16,

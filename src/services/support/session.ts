@@ -6,11 +6,12 @@ import {
 import type { AccountService } from '../account/account';
 import { ApiError } from '../api/api';
 import type { Device } from '../ports';
-import { type Cache, caseIn, type Known, threadIn } from './cache';
+import type { Cache } from './cache';
 import { type CaseSocket, openCaseSocket } from './caseSocket';
 import type { Outbox, OutboxItem } from './outbox';
 import type { Reader } from './reader';
 import { untilItWorks } from './retry';
+import { hasArrived } from './view';
 
 interface Parts {
   device: Device;
@@ -23,13 +24,6 @@ interface Parts {
 }
 
 export type Session = ReturnType<typeof startSession>;
-
-export const hasArrived = (known: Known, item: OutboxItem) =>
-  item.newCase
-    ? caseIn(known, item.id) !== undefined
-    : threadIn(known, item.caseId).some(
-        ({ id, from }) => id === item.id && from === 'customer',
-      );
 
 /** The socket, sending and catching up, for one account and no other. */
 export function startSession(accountId: string, parts: Parts) {
@@ -94,6 +88,7 @@ export function startSession(accountId: string, parts: Parts) {
         serverUrl,
         token,
         onEvent(event) {
+          // Not on opening, or a server that closes at once would get no rest.
           if (event.type === 'heartbeat') {
             forgetFailures();
           }

@@ -4,9 +4,8 @@ import type {
   NewCase,
   SupportCase,
 } from '../../../contract/cases';
-import { type Known, threadIn } from './cache';
+import { caseIn, type Known, threadIn } from './cache';
 import type { OutboxItem } from './outbox';
-import { hasArrived } from './session';
 
 export interface CaseView extends NewCase {
   status: CaseStatus | 'unsent' | 'refused';
@@ -22,6 +21,13 @@ export interface MessageView extends Pick<Message, 'id' | 'from' | 'body'> {
   pending: boolean;
   refusal: string | null;
 }
+
+export const hasArrived = (known: Known, item: OutboxItem) =>
+  item.newCase
+    ? caseIn(known, item.id) !== undefined
+    : threadIn(known, item.caseId).some(
+        ({ id, from }) => id === item.id && from === 'customer',
+      );
 
 const stillWaiting = (known: Known, own: OutboxItem[]) =>
   own.filter(item => !hasArrived(known, item));
