@@ -14,12 +14,12 @@ const ROUTES = [
 /** Passes the desk panel's calls to the server, so the page needs no token. */
 export function addDeskRoutes(app: FastifyInstance, desk: Desk) {
   for (const [method, path] of ROUTES) {
-    app.route<{ Body?: object }>({
+    app.route({
       method,
       url: DESK_CASES_PATH + path,
       async handler({ url, body }, reply) {
         const route = url.replace(DESK_CASES_PATH, '/desk/cases');
-        const answer = await desk(method, route, body);
+        const answer = await desk(method, route, body as object | undefined);
         return reply.code(answer.status).send(answer.body);
       },
     });

@@ -1,6 +1,4 @@
 import { DeviceEventEmitter } from 'react-native';
-import NativeSockets from 'react-native/Libraries/WebSocket/NativeWebSocketModule';
-import ReactNativeWebSocket from 'react-native/Libraries/WebSocket/WebSocket';
 import { openSocket } from './socket';
 
 jest.mock('react-native/Libraries/WebSocket/NativeWebSocketModule', () => ({
@@ -13,7 +11,12 @@ jest.mock('react-native/Libraries/WebSocket/NativeWebSocketModule', () => ({
     removeListeners() {},
   },
 }));
-global.WebSocket = ReactNativeWebSocket;
+const NativeSockets = jest.requireMock(
+  'react-native/Libraries/WebSocket/NativeWebSocketModule',
+).default;
+global.WebSocket = jest.requireActual(
+  'react-native/Libraries/WebSocket/WebSocket',
+).default;
 
 const URL = 'wss://help.provider.example/ws/cases';
 const headers = { Authorization: 'Bearer token' };

@@ -27,7 +27,10 @@ const NOT_HTTPS = [
 ];
 
 let view;
-const show = element => act(() => void (view = create(element)));
+const show = element =>
+  act(() => {
+    view = create(element);
+  });
 const shown = () =>
   view.root.findAllByType(Text).map(text => text.props.children);
 const webViews = () => view.root.findAllByType('NativeWebView');
