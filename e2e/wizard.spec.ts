@@ -151,7 +151,7 @@ test.describe('on the router’s WiFi', () => {
     expect(await stored(page)).not.toContain(home.phone.label.key);
   });
 
-  test('after an app kill in step 4, Home goes on at the same call', async ({
+  test('an open test call is not all set, and goes on from Home after an app kill', async ({
     page,
     home,
     server,
@@ -165,6 +165,11 @@ test.describe('on the router’s WiFi', () => {
     await sendCode(page, contract.activation_code);
     await tap(page, 'My phone is connected');
     await sees(page, 'Make a call');
+    await tap(page, 'Skip for now');
+    await sees(page, 'From your router');
+    await tap(page, 'Continue');
+    await expect(text(page, 'no test call has worked yet')).toBeVisible();
+    await sees(page, 'Where your setup stands');
     await page.reload();
     await tap(page, /Finish setting up your landline/);
     await sees(page, 'Make a call');

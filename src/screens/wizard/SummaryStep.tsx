@@ -9,6 +9,7 @@ import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { headlineOf } from '../../services/analysis/headline';
 import { describeError } from '../../services/describeError';
+import { formatDay } from '../../services/landline/day';
 import type { Progress, Step } from '../../services/wizard/progress';
 import { describeReading } from '../landline/describeReading';
 
@@ -41,7 +42,9 @@ export function SummaryStep({ progress, onRedo, onDone }: Props) {
   const { t } = useTranslation();
   const { router, run, joined } = progress;
   const { reading, error } = useLandlineReading();
-  const saved = useObserved(useServices().router.saved);
+  const services = useServices();
+  const saved = useObserved(services.router.saved);
+  const { facts, reminder } = useObserved(services.landline.view);
   const found = router?.access ?? 'none';
   // The landline step may have asked for the password since.
   const access =
@@ -57,7 +60,20 @@ export function SummaryStep({ progress, onRedo, onDone }: Props) {
     if (reading.state === 'none') {
       return { state: 'skipped', detail: t('wizard.summary.landline.none') };
     }
+    if (reminder?.kind === 'porting' && !reminder.due) {
+      const date = formatDay(reminder.startsOn);
+      return {
+        state: 'waiting',
+        detail: t('landline.porting.title', { date }),
+      };
+    }
     const { state, title } = describeReading(reading, run ?? undefined);
+    if (state === 'passed' && facts.testCall !== 'done') {
+      return {
+        state: 'waiting',
+        detail: t('wizard.summary.landline.untested'),
+      };
+    }
     const heard = reading.state === 'confirmed_by_you' && state !== 'warning';
     return { state: heard ? 'passed' : state, detail: title };
   }
