@@ -7,8 +7,11 @@ import help from './en/help.json';
 import home from './en/home.json';
 import landline from './en/landline.json';
 import more from './en/more.json';
+import optimize from './en/optimize.json';
 import problems from './en/problems.json';
+import promotions from './en/promotions.json';
 import router from './en/router.json';
+import share from './en/share.json';
 import support from './en/support.json';
 import wizard from './en/wizard.json';
 
@@ -21,8 +24,11 @@ const english = {
   home,
   landline,
   more,
+  optimize,
   problems,
+  promotions,
   router,
+  share,
   support,
   wizard,
 };

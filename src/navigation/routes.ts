@@ -31,7 +31,14 @@ export type Routes = {
   Instruction: { instructionId: string };
   SetupWizard: undefined;
   Landline: undefined;
+  ShareWifi: undefined;
+  OptimizeWifi: undefined;
+  MeasurementSession: { sessionId: string };
+  Promotions: undefined;
+  PromotionDetails: { promotionId: string };
+  /** A new case for a linked customer; sign-in and the hotline for a guest. */
   ContactSupport: SupportContext | undefined;
+  Case: { caseId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -6,8 +6,15 @@ import { InstructionScreen } from '../screens/help/InstructionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LandlineScreen } from '../screens/landline/LandlineScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { MeasurementSessionScreen } from '../screens/optimize/MeasurementSessionScreen';
+import { OptimizeWifiScreen } from '../screens/optimize/OptimizeWifiScreen';
+import { PromotionDetailsScreen } from '../screens/promotions/PromotionDetailsScreen';
+import { PromotionsScreen } from '../screens/promotions/PromotionsScreen';
 import { RouterScreen } from '../screens/router/RouterScreen';
+import { ShareWifiScreen } from '../screens/share/ShareWifiScreen';
+import { CaseScreen } from '../screens/support/CaseScreen';
 import { ContactSupportScreen } from '../screens/support/ContactSupportScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
 import { SetupWizardScreen } from '../screens/wizard/SetupWizardScreen';
 
 export const TABS = [
@@ -21,7 +28,7 @@ export const TABS = [
   },
   {
     name: 'Support',
-    screen: ContactSupportScreen,
+    screen: SupportScreen,
     label: 'support',
     icon: 'headset',
   },
@@ -36,5 +43,11 @@ export const SHARED_SCREENS = {
   Instruction: InstructionScreen,
   SetupWizard: SetupWizardScreen,
   Landline: LandlineScreen,
+  ShareWifi: ShareWifiScreen,
+  OptimizeWifi: OptimizeWifiScreen,
+  MeasurementSession: MeasurementSessionScreen,
+  Promotions: PromotionsScreen,
+  PromotionDetails: PromotionDetailsScreen,
   ContactSupport: ContactSupportScreen,
+  Case: CaseScreen,
 };

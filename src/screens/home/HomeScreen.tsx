@@ -5,7 +5,9 @@ import { PageHeading, Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { PasskeyOffer } from '../account/PasskeyOffer';
 import { LandlineResumeCard } from '../landline/LandlineResumeCard';
+import { PromotionBanner } from '../promotions/PromotionBanner';
 import { StatusCard } from './StatusCard';
 import { Tiles } from './Tiles';
 
@@ -39,6 +41,8 @@ export function HomeScreen() {
       )}
       <StatusCard />
       <LandlineResumeCard />
+      <PasskeyOffer />
+      <PromotionBanner />
       <Tiles />
     </Screen>
   );

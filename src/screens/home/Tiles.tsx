@@ -7,7 +7,11 @@ import { IconCircle } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
 
-const TILES = [{ route: 'SetupWizard', icon: 'auto-fix' }] as const;
+const TILES = [
+  { route: 'SetupWizard', icon: 'auto-fix' },
+  { route: 'ShareWifi', icon: 'qrcode' },
+  { route: 'OptimizeWifi', icon: 'signal' },
+] as const;
 
 export function Tiles() {
   const { t } = useTranslation();
