@@ -1,3 +1,4 @@
+import { CASES_PER_ACCOUNT } from '../server/cases/opening';
 import { expect, shot, test } from './testing';
 import { completeSignIn, field, signIn } from './testing/account';
 import { button, checkConnection, heading, openTab, tap } from './testing/app';
@@ -186,6 +187,33 @@ test('a refused message keeps its text until it is removed', async ({
   await tap(page, 'Remove');
   await tap(page, 'Yes, remove it');
   await expect(text(page, 'One more thing.')).toBeHidden();
+});
+
+test('a refused case keeps its text and shows the reason', async ({
+  page,
+  server,
+}) => {
+  const { contract, request } = await server.addCustomer();
+  for (let count = 0; count < CASES_PER_ACCOUNT.attempts; count += 1) {
+    await request('POST', '/cases', {
+      id: `earlier-${count}`,
+      topic: 'WiFi',
+      description: 'An earlier case.',
+      callbackPhone: null,
+      analysisId: null,
+      attachment: null,
+    });
+  }
+  await signIn(page, server, contract);
+  await startCase(page, 'One case too many.');
+  await tap(page, 'Send case');
+  await expect(page.getByRole('alert')).toContainText('could not accept');
+  await expect(text(page, 'One case too many.')).toBeVisible();
+  await shot(page, 'support-refused-case');
+  await tap(page, 'Remove');
+  await tap(page, 'Yes, remove it');
+  await expect(heading(page, 'Your cases')).toBeVisible();
+  await expect(text(page, 'One case too many.')).toBeHidden();
 });
 
 test('a list that cannot be loaded says so, and recovers', async ({

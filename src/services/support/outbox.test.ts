@@ -133,7 +133,7 @@ async function play(script) {
       expect(authorization).toBe(`Bearer ${author.token}`);
     }
   } finally {
-    stop();
+    stop?.();
     life.kill();
   }
 }
