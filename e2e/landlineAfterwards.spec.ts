@@ -12,6 +12,7 @@ import {
   activate,
   enterRouterPassword,
   numbersIn,
+  openLandline,
   openPhoneHelp,
   passTestCall,
   QUICK_HOME,
@@ -115,4 +116,15 @@ test('a fresh install restores them too, and asks for no password unbidden', asy
   await tap(page, 'Restore phone settings');
   await sees(page, 'Connect your phone');
   expect(numbersIn(home)).toEqual([contract.phone_number]);
+});
+
+test('a customer without a landline can remove the card from Home', async ({
+  page,
+}) => {
+  await openLandline(page);
+  await tap(page, 'Skip for now');
+  await openTab(page, 'Home');
+  await expect(button(page, REMINDER)).toBeVisible();
+  await tap(page, 'I have no landline');
+  await expect(button(page, REMINDER)).toBeHidden();
 });

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
+import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDay } from '../../services/landline/day';
@@ -8,7 +11,9 @@ import { formatDay } from '../../services/landline/day';
 export function LandlineResumeCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { reminder } = useObserved(useServices().landline.view);
+  const { landline } = useServices();
+  const { reminder, status } = useObserved(landline.view);
+  const dismiss = useAction(landline.clear);
   if (!reminder) {
     return null;
   }
@@ -28,11 +33,20 @@ export function LandlineResumeCard() {
   }
   const kind = reminder.kind === 'porting' ? 'due' : 'unfinished';
   return (
-    <MenuRow
-      icon="phone-plus-outline"
-      title={t(`landline.reminder.${kind}.title`)}
-      subtitle={t(`landline.reminder.${kind}.text`)}
-      onPress={open}
-    />
+    <Column gap={4}>
+      <MenuRow
+        icon="phone-plus-outline"
+        title={t(`landline.reminder.${kind}.title`)}
+        subtitle={t(`landline.reminder.${kind}.text`)}
+        onPress={open}
+      />
+      {status === 'none' && (
+        <Button
+          kind="plain"
+          label={t('landline.reminder.dismiss')}
+          onPress={dismiss.mutate}
+        />
+      )}
+    </Column>
   );
 }
