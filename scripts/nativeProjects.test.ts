@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from 'plist';
 import app from '../app.json';
-import { dependencies } from '../package.json';
+import { nativeLibraries } from './nativeLibraries';
 
 const at = path => join(__dirname, '..', path);
 const read = path => readFileSync(at(path), 'utf8');
@@ -72,9 +72,7 @@ test('both release builds run the release check', () => {
 
 describe('Android', () => {
   test('asks for exactly the permissions that the app needs', () => {
-    expect(dependencies).toMatchObject(
-      Object.fromEntries(Object.keys(NEEDS).map(n => [n, expect.any(String)])),
-    );
+    expect(nativeLibraries).toEqual(expect.arrayContaining(Object.keys(NEEDS)));
     expect(declared.map(shortName).sort()).toEqual(
       Object.values(NEEDS)
         .flatMap(([android]) => android)
@@ -86,7 +84,7 @@ describe('Android', () => {
   });
 
   test('keeps or removes every permission that a library merges in', () => {
-    const merged = Object.keys(dependencies)
+    const merged = nativeLibraries
       .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter(path => existsSync(at(path)))
       .flatMap(path => manifestOf(path)['uses-permission'] ?? [])
@@ -159,6 +157,25 @@ describe('iOS', () => {
     expect(project.match(/CODE_SIGN_ENTITLEMENTS/g)).toHaveLength(2);
   });
 
+  test('opens its window from a scene, which the iOS 27 SDK demands', () => {
+    const [{ UISceneDelegateClassName }] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const [module, name] = UISceneDelegateClassName.split('.');
+    expect(module).toBe('$(PRODUCT_MODULE_NAME)');
+    expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
+      new RegExp(
+        `class ${name}:[^]*UIWindow\\(windowScene:[^]*startReactNative`,
+      ),
+    );
+  });
+
+  test('raises the libraries’ resource bundles to a version that Xcode 27 builds', () => {
+    expect(read('ios/Podfile')).toMatch(
+      /resource_bundle_targets[^]*DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+    );
+  });
+
   test('lists the Bonjour services that the app browses', () => {
     const browsed = [...deviceCode.matchAll(/\.scan\('(\w+)', '(\w+)'/g)];
     expect(info.NSBonjourServices).toEqual(
@@ -195,7 +212,7 @@ describe('iOS', () => {
 
   test('the privacy manifest ships and covers the libraries’ APIs', () => {
     const categories = path => read(path).match(/\w+APICategory\w+/g) ?? [];
-    const used = Object.keys(dependencies)
+    const used = nativeLibraries
       .filter(name => existsSync(at(`node_modules/${name}/ios`)))
       .flatMap(name => filesIn(`node_modules/${name}/ios`, /\.xcprivacy$/))
       .flatMap(categories);

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { dependencies } from '../../package.json';
 import { provider } from '../../src/config/provider';
+import { nativeLibraries } from '../nativeLibraries';
 import { bundleProblems, hostsIn } from './inspect';
 import { modulesOf } from './modules';
 
@@ -31,13 +31,8 @@ function checkAutolinking(platform: Platform) {
   const linked: Autolinking = JSON.parse(
     node(CLI, 'config', '--platform', platform),
   );
-  const native = Object.keys(dependencies).filter(name =>
-    fs
-      .readdirSync(`node_modules/${name}`)
-      .some(file => file.endsWith('.podspec') && name !== 'react-native'),
-  );
-  console.log(`${platform}: ${native.length} native libraries`);
-  return native
+  console.log(`${platform}: ${nativeLibraries.length} native libraries`);
+  return nativeLibraries
     .filter(name => !linked.dependencies[name]?.platforms[platform])
     .map(name => `${name} is not autolinked`);
 }
