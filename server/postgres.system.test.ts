@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { probePath } from '../contract/probe';
 import { shippedHelp } from '../contract/help/shipped';
 import { FEEDBACK_PER_ADDRESS } from './feedback/routes';
@@ -10,6 +12,7 @@ import {
   sampleNotice,
 } from './testing/helpers';
 import { startPostgres } from './testing/postgres';
+import { startServerProcess } from './testing/process';
 
 const clock = manualClock(Date.parse(shippedHelp.updatedAt));
 let postgres;
@@ -89,4 +92,46 @@ test('keeps answering while the database is down, and catches up', async () => {
   await eventually(async () =>
     expect(await noticeIds(second)).toContain('after'),
   );
+});
+
+/** Stands between server and database, like a network that can go silent. */
+async function startRelay() {
+  const sockets = [];
+  let isSilent = false;
+  const relay = createServer({ allowHalfOpen: true }, near => {
+    const ends = [near];
+    if (!isSilent) {
+      ends.push(connect(Number(new URL(postgres.url).port), '127.0.0.1'));
+      near.pipe(ends[1]).pipe(near);
+    }
+    sockets.push(...ends.map(end => end.on('error', () => {})));
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  const { port } = relay.address();
+  return {
+    url: Object.assign(new URL(postgres.url), { port }).href,
+    goSilent() {
+      isSilent = true;
+      sockets.forEach(socket => socket.unpipe());
+    },
+    close() {
+      relay.close();
+      sockets.forEach(socket => socket.destroy());
+    },
+  };
+}
+
+test('a silent database holds up neither the outage status nor SIGTERM', async () => {
+  const relay = await startRelay();
+  const { desk, stop } = await startServerProcess({ DATABASE_URL: relay.url });
+  try {
+    await desk('PUT', '/desk/outages/silent', sampleNotice());
+    relay.goSilent();
+    expect((await desk('GET', '/health')).status).toBe(503);
+    expect(await noticeIds({ request: desk })).toContain('silent');
+    expect(await stop('SIGTERM')).toMatchObject({ code: 0, stderr: '' });
+  } finally {
+    relay.close();
+    await stop('SIGKILL');
+  }
 });

@@ -45,16 +45,33 @@ test('messages from both instances arrive once and in order', async () => {
   expect(await closed).toBe(SOCKET_CLOSE.signedOut);
 });
 
-test('a hung query ends in 503, and the repeat succeeds', async () => {
+test('a hung query ends in 503 and stops waiting, and the repeat succeeds', async () => {
   const { reply } = await connected();
   const { db, close } = await openTestDatabase(first.settings);
   const hung = await db.transaction().execute(async transaction => {
     await sql`lock table messages`.execute(transaction);
-    return reply('r');
+    const refusal = await reply('r');
+    await eventually(async () => {
+      const waiting = sql`select from pg_locks where not granted`;
+      expect((await waiting.execute(transaction)).rows).toEqual([]);
+    });
+    return refusal;
   });
   await close();
   expect([hung.status, hung.body.code]).toEqual([503, 'database_unavailable']);
   expect((await reply('r')).body.seq).toBe(1);
+});
+
+test('an instance that freezes in a transaction loses its locks', async () => {
+  const { reply } = await connected();
+  const { db, close } = await openTestDatabase(first.settings);
+  const frozen = db.transaction().execute(async transaction => {
+    await sql`select from cases for update`.execute(transaction);
+    await eventually(async () => expect((await reply('r')).status).toBe(200));
+  });
+  await expect(frozen).rejects.toMatchObject({ status: 503 });
+  await close();
+  expect((await reply('next')).body.seq).toBe(2);
 });
 
 test('after a database restart, sockets catch up or are signed out', async () => {

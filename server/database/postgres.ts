@@ -27,7 +27,11 @@ export async function connectPostgres(
   return {
     pool,
     async close() {
-      await Promise.all([stopListening(), pool.end()]);
+      // A database that has gone silent never confirms the goodbye.
+      await Promise.race([
+        Promise.all([stopListening(), pool.end()]),
+        sleep(TIMEOUT_MS, undefined, { ref: false }),
+      ]);
     },
   };
 }
