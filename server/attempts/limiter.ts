@@ -23,7 +23,7 @@ export interface Limiter {
    * outside transactions: a rollback must not undo the count.
    */
   take(limit: Limit, key: string): Promise<void>;
-  /** Undoes one `take`, when the attempt failed through our own fault. */
+  /** Undoes one `take`, for an attempt that must not count after all. */
   giveBack(limit: Limit, key: string): Promise<void>;
   /**
    * Counts only wrong guesses, and once they are used up throws for a right one

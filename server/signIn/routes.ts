@@ -7,7 +7,7 @@ import {
   sessionSchema,
   signedOutSchema,
 } from '../../contract/account';
-import type { Limit } from '../attempts/limiter';
+import { type Limit, TooManyAttempts } from '../attempts/limiter';
 import type { Context } from '../context';
 import { bearerToken } from '../http/access';
 import { clientAddress } from '../http/clientAddress';
@@ -40,9 +40,17 @@ export function signInRoutes(app: App, context: Context) {
       schema: { body: codeRequestSchema, response: { 200: codeSentSchema } },
     },
     async request => {
-      await context.limiter.take(CODES_PER_ADDRESS, clientAddress(request));
+      const address = clientAddress(request);
+      const email = normalizeEmail(request.body.email);
+      await context.limiter.take(CODES_PER_ADDRESS, address);
       await forgetExpired(context);
-      await mailCode(context, sendMail, normalizeEmail(request.body.email));
+      await mailCode(context, sendMail, email).catch(async error => {
+        // Or one stuck phone would use up the mails of all who share its address.
+        if (error instanceof TooManyAttempts) {
+          await context.limiter.giveBack(CODES_PER_ADDRESS, address);
+        }
+        throw error;
+      });
       return { validForMinutes: CODE_MINUTES };
     },
   );
