@@ -68,6 +68,9 @@ export async function startPostgres() {
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** Runs a client program, such as pg_dump, of the server's version. */
+    tool: (program: string, ...args: string[]) =>
+      execute(join(programs, program), args),
     start,
     stop,
     async remove() {
