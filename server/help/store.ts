@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
 import {
   type HelpContent,
   helpContentSchema,
@@ -15,23 +16,32 @@ export const HELP_TOPIC = 'help';
 const isNewer = (content: HelpContent, other: HelpContent) =>
   Date.parse(content.updatedAt) > Date.parse(other.updatedAt);
 
-const isSound = (content: unknown): content is HelpContent =>
+const isSound = (content: HelpContent) =>
   helpContentSchema.isValidSync(content, { strict: true }) &&
-  findHelpFlaws(content as HelpContent).length === 0;
+  findHelpFlaws(content).length === 0;
+
+/** Checking large help holds up every request, so each copy is checked once. */
+let lastSoundText: string | undefined;
 
 /** The newer of the shipped and the stored copy. */
 export async function currentHelp({ db, log }: Pick<Context, 'db' | 'log'>) {
-  const row = await db.selectFrom('help').select('content').executeTakeFirst();
+  const row = await db
+    .selectFrom('help')
+    .select(sql<string>`content::text`.as('text'))
+    .executeTakeFirst();
   if (!row) {
     return shippedHelp;
   }
-  if (!isSound(row.content)) {
+  const stored: HelpContent = JSON.parse(row.text);
+  if (row.text !== lastSoundText && !isSound(stored)) {
     log.warn('the stored help does not fit this release; publish it again');
     return shippedHelp;
   }
-  return isNewer(row.content, shippedHelp) ? row.content : shippedHelp;
+  lastSoundText = row.text;
+  return isNewer(stored, shippedHelp) ? stored : shippedHelp;
 }
 
+/** `content` must have been checked. */
 export function saveHelp({ db, events, log }: Context, content: HelpContent) {
   return takeTurns(db, HELP_TOPIC, async transaction => {
     const current = await currentHelp({ db: transaction, log });
@@ -51,6 +61,7 @@ export function saveHelp({ db, events, log }: Context, content: HelpContent) {
 
 async function replaceHelp(db: Db, content: HelpContent) {
   const row = { id: 'published', content: JSON.stringify(content) } as const;
+  lastSoundText = row.content;
   await db
     .insertInto('help')
     .values(row)
