@@ -10,8 +10,9 @@ import { healthRoutes } from './health/routes';
 import { helpRoutes } from './help/routes';
 import { type App, createApp } from './http/createApp';
 import { landlineRoutes } from './landline/routes';
+import { openApiRoutes } from './openapi/routes';
 import { outageRoutes } from './outages/routes';
-import { createStatusBoard } from './outages/statusBoard';
+import { createStatusBoard, OUTAGE_STATUS_PATH } from './outages/statusBoard';
 import { passkeyRoutes } from './passkeys/routes';
 import { answerProbe } from './probe/route';
 import { promotionRoutes } from './promotions/routes';
@@ -23,9 +24,10 @@ export async function buildApp(context: Context): Promise<App> {
   const statusBoard = await createStatusBoard(context);
   const app = await createApp(context, {
     [PROBE_PATH]: answerProbe,
-    '/status/outage': statusBoard.answer,
+    [OUTAGE_STATUS_PATH]: statusBoard.answer,
   });
 
+  await openApiRoutes(app);
   healthRoutes(app, context);
   outageRoutes(app, context, statusBoard);
   feedbackRoutes(app, context);

@@ -24,6 +24,13 @@ export async function caseSocketRoutes(app: App, context: Context) {
     url: CASES_SOCKET_PATH,
     // Its headers mean nothing to a socket, which would hold them in memory.
     helmet: false,
+    config: {
+      openapi: {
+        description:
+          'A WebSocket for live case messages. Its frames are JSON: the schemas named `frame.*`.',
+        response: { 101: { type: 'null', description: 'The socket is open' } },
+      },
+    },
     wsHandler: (socket, { session }) => hub.join(socket, session),
     handler() {
       throw new Refused(

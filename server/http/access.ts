@@ -1,5 +1,5 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import {
   findSession,
   type Session,
@@ -19,6 +19,9 @@ declare module 'fastify' {
     session: Session;
   }
 }
+
+export const accessOf = (config: FastifyContextConfig) =>
+  config.access ?? 'customer';
 
 const digest = (text: string) => createHash('sha256').update(text).digest();
 
@@ -49,7 +52,7 @@ export function accessGuard(context: SessionContext) {
   };
   return async (request: FastifyRequest) => {
     if (!request.is404) {
-      await guards[request.routeOptions.config.access ?? 'customer'](request);
+      await guards[accessOf(request.routeOptions.config)](request);
     }
   };
 }

@@ -5,6 +5,8 @@ import type { DirectRoute } from '../http/httpServer';
 import { JSON_TYPE } from '../http/refusals';
 import { listNotices, OUTAGES_TOPIC } from './store';
 
+export const OUTAGE_STATUS_PATH = '/status/outage';
+
 export interface StatusBoard {
   answer: DirectRoute;
   refresh(): Promise<void>;

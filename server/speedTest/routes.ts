@@ -46,6 +46,15 @@ const busy = () =>
     { 'Retry-After': '5' },
   );
 
+const openapi = {
+  response: {
+    200: {
+      description: 'Random bytes',
+      content: { 'application/octet-stream': { schema: { type: 'string' } } },
+    },
+  },
+};
+
 export function speedTestRoutes(app: App, { limiter }: Context) {
   const running = new Set<{ address: string }>();
 
@@ -72,7 +81,7 @@ export function speedTestRoutes(app: App, { limiter }: Context) {
   app.get(
     SPEED_TEST_PATH,
     {
-      config: { access: 'public' },
+      config: { access: 'public', openapi },
       exposeHeadRoute: false,
       schema: {
         querystring: object({ bytes: wholeNumberText(SPEED_TEST_MAX_BYTES) }),
