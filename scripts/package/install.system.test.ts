@@ -17,29 +17,34 @@ const DESK_TOKEN = TEST_SETTINGS.deskToken;
 const SETTINGS = { PORT: '0', DESK_TOKEN, SECRET_KEY: TEST_SETTINGS.secretKey };
 
 const scratch = mkdtempSync(join(tmpdir(), 'install-test-'));
-let browser, router;
+let browser, router, installs, installsEnded;
 beforeAll(async () => {
   const executablePath = findChromium();
   browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGS });
   router = await startRouter({});
+  // Side by side, since the git install takes as long as all the rest.
+  // npm clones the repository for it, so that one is of the last commit.
+  installs = {
+    tarball: packInto(scratch).then(file =>
+      install(file, join(scratch, 'tarball')),
+    ),
+    git: install(`git+${pathToFileURL(CHECKOUT)}`, join(scratch, 'git')),
+  };
+  installsEnded = Promise.allSettled(Object.values(installs));
 });
 afterAll(async () => {
-  await Promise.all([browser?.close(), router?.close()]);
+  await Promise.all([browser?.close(), router?.close(), installsEnded]);
   rmSync(scratch, { recursive: true, force: true });
-});
+}, INSTALL_TIMEOUT_MS);
 
-describe.each([
-  ['tarball', () => packInto(scratch)],
-  // npm clones the repository, so this is the last commit.
-  ['git', async () => `git+${pathToFileURL(CHECKOUT)}`],
-])('installed from %s', (kind, source) => {
+describe.each(['tarball', 'git'])('installed from %s', kind => {
   let copy;
   const inPackage = path =>
     join(copy.folder, 'node_modules/connection-helper', path);
   const read = path => readFileSync(inPackage(path), 'utf8');
 
   beforeAll(async () => {
-    copy = await install(await source(), join(scratch, kind));
+    copy = await installs[kind];
   }, INSTALL_TIMEOUT_MS);
   afterEach(() => copy?.stopAll());
 

@@ -12,6 +12,11 @@ const PACKAGE_FOLDER = /^[^\0]*[\\/]node_modules[\\/](@[^\\/]+[\\/])?[^\\/]+/;
 const NOTICE_FILE = /^(licen[cs]e|copying|notice)/i;
 const README_SECTION = /^#+ *licen[cs]e\b[^]*/im;
 const RULE = '='.repeat(72);
+// The icon library carries the font, but states only the licence of its code.
+const PREFACE = `This package contains code from the following libraries.
+
+MaterialDesignIcons.ttf is the Material Design Icons font (@mdi/font), under the
+Apache License 2.0: https://www.apache.org/licenses/LICENSE-2.0`;
 
 function licenceTextsIn(folder: string) {
   const readAll = (name: RegExp) =>
@@ -49,6 +54,5 @@ export function licencesOf(files: string[]) {
     files.flatMap(file => PACKAGE_FOLDER.exec(file)?.[0] ?? []),
   );
   const notices = [...new Set([...folders].map(noticeOf))].sort();
-  const title = 'This package contains code from the following libraries.';
-  return `${[title, ...notices].join(`\n\n${RULE}\n`)}\n`;
+  return `${[PREFACE, ...notices].join(`\n\n${RULE}\n`)}\n`;
 }
