@@ -1,10 +1,10 @@
 import { accountSchema } from '../../contract/account';
-import { clearLocalData } from './clearLocalData';
+import { clearLocalData, signOut } from './clearLocalData';
 import { passTestCall, withProvider } from './landline/testing/customer';
 import { promotion, publish } from './promotions/testing/publish';
 import { readHomeNetworks } from './wifiSettings/networks';
 
-const { arrive, relaunch, server } = withProvider();
+const { arrive, arriveActive, relaunch, server } = withProvider();
 
 const KEPT = ['installed', 'account', 'postcode', 'theme', 'welcomeSeen'];
 
@@ -102,4 +102,45 @@ test('damaged data goes too, with the passwords that it named', async () => {
   expect(filledKeys(app)).toEqual([]);
   expect([...keychain.keys()]).toEqual([expect.stringMatching(/^session\./)]);
   expect(app.storage.damagedKeys.get()).toEqual([]);
+});
+
+test('the session token is in the keychain at every moment of clearing', async () => {
+  const before = await arrive();
+  const { keychain } = before.memory;
+  const name = `session.${before.account.current.get().id}`;
+  const [removed, emptied] = ['delete', 'clear'].map(method =>
+    jest.spyOn(keychain, method),
+  );
+  await clearLocalData(before);
+  expect([...keychain.keys()]).toEqual([name]);
+  expect(removed).not.toHaveBeenCalledWith(name);
+  expect(emptied).not.toHaveBeenCalled();
+});
+
+test('a session that was left offline is still revoked after clearing', async () => {
+  const app = await arrive();
+  const token = await app.account.readToken(app.account.current.get().id);
+  app.home.phone.update({ airplaneMode: true });
+  await signOut(app);
+  await expect(app.account.refresh()).rejects.toThrow();
+  await clearLocalData(app);
+  app.home.phone.update({ airplaneMode: false });
+  await app.account.refresh();
+  const reply = await server().request('GET', '/account', undefined, {
+    Authorization: `Bearer ${token}`,
+  });
+  expect(reply.status).toBe(401);
+  expect(app.memory.keychain.size).toBe(0);
+});
+
+test('signing out leaves nothing of the account or its landline', async () => {
+  const app = await arriveActive();
+  const { email, customer_number, phone_number, sip_user } = app.contract;
+  const onPhone = () =>
+    JSON.stringify([...app.memory.storage, ...app.memory.keychain]);
+  expect(onPhone()).toContain(sip_user);
+  await signOut(app);
+  for (const value of [email, customer_number, phone_number, sip_user]) {
+    expect(onPhone()).not.toContain(value);
+  }
 });

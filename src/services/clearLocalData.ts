@@ -23,6 +23,12 @@ export async function clearLocalData(services: Services) {
   await services.promotions.clearCache();
 
   // A damaged store no longer names its keychain entries.
-  await account.keepOnlySessionInKeychain();
+  await account.removeOtherSecrets();
   await storage.removeDamaged();
+}
+
+/** Also removes the landline's numbers and code, which belong to the account. */
+export async function signOut({ account, landline }: Services) {
+  await account.signOut();
+  await landline.clear();
 }

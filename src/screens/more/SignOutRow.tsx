@@ -4,15 +4,17 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { signOut } from '../../services/clearLocalData';
 import { useFreshScreens } from './useFreshScreens';
 
 export function SignOutRow() {
   const { t } = useTranslation();
-  const { account, landline, support } = useServices();
+  const services = useServices();
+  const { account, support } = services;
   const confirm = useConfirm();
   const freshenScreens = useFreshScreens();
   const current = useObserved(account.current);
-  const signOut = useAction(async () => {
+  const leave = useAction(async () => {
     const count = support.outbox
       .get()
       .filter(({ accountId }) => accountId === current?.id).length;
@@ -26,8 +28,7 @@ export function SignOutRow() {
       destructive: true,
     });
     if (confirmed) {
-      await account.signOut();
-      await landline.clear().finally(freshenScreens);
+      await signOut(services).finally(freshenScreens);
     }
   });
   return (
@@ -36,7 +37,7 @@ export function SignOutRow() {
         icon="logout"
         tone="fault"
         title={t('account.signOut.label')}
-        onPress={signOut.mutate}
+        onPress={leave.mutate}
       />
     )
   );

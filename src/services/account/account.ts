@@ -37,7 +37,7 @@ const signInRequired = () =>
   });
 
 export function createAccount({ device, storage, api, postcode }: Parts) {
-  const tokens = createTokens(device.keychain, api);
+  const tokens = createTokens(device.keychain, storage.secrets, api);
   const current = storage.open<Account | null>({
     key: 'account',
     schema: accountSchema.nullable().defined(),
@@ -140,6 +140,8 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
     passkeys,
     /** With nobody signed in, rejects as the server would (`needsSignIn`). */
     call,
+    /** For the socket, which `call` cannot open. */
+    readToken: tokens.read,
 
     requestCode: (email: string) =>
       api({
@@ -209,16 +211,9 @@ export function createAccount({ device, storage, api, postcode }: Parts) {
       tokens.revokeRetired().catch(() => undefined); // `refresh` tries again.
     },
 
-    /** The keychain cannot list its entries, so the token is put back. */
-    keepOnlySessionInKeychain: () =>
-      inOrder(async () => {
-        const id = current.get()?.id;
-        const token = id && (await tokens.read(id));
-        await device.keychain.removeAll();
-        if (id && token) {
-          await tokens.write(id, token);
-        }
-      }),
+    /** Spares this session, and those that are still to be revoked. */
+    removeOtherSecrets: () =>
+      inOrder(() => tokens.removeOtherSecrets(current.get()?.id)),
 
     async refresh() {
       await Promise.all([readAccount(), tokens.revokeRetired()]);

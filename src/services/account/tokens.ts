@@ -1,6 +1,7 @@
 import { signedOutSchema } from '../../../contract/account';
 import { type Api, ApiError } from '../api/api';
 import type { Keychain } from '../ports';
+import type { Storage } from '../storage/storage';
 import { createQueue } from '../tasks';
 
 const RETIRED = 'retiredSessions';
@@ -13,7 +14,11 @@ export const needsSignIn = (error: unknown) =>
   error instanceof ApiError && error.refusal?.code === 'sign_in_required';
 
 /** The session tokens in the keychain, and those still to be revoked. */
-export function createTokens(keychain: Keychain, api: Api) {
+export function createTokens(
+  keychain: Keychain,
+  secrets: Storage['secrets'],
+  api: Api,
+) {
   const inOrder = createQueue();
 
   const readRetired = async () =>
@@ -28,10 +33,12 @@ export function createTokens(keychain: Keychain, api: Api) {
     });
 
   return {
-    read: (accountId: string) => keychain.read(nameFor(accountId)),
+    read: (accountId: string) => secrets.read(nameFor(accountId)),
     write: (accountId: string, token: string) =>
-      keychain.write(nameFor(accountId), token),
-    remove: (accountId: string) => keychain.remove(nameFor(accountId)),
+      secrets.write(nameFor(accountId), token),
+    remove: (accountId: string) => secrets.remove(nameFor(accountId)),
+    removeOtherSecrets: (accountId: string | undefined) =>
+      secrets.removeAllBut(accountId && nameFor(accountId)),
     retire: (token: string) => changeRetired(tokens => [...tokens, token]),
 
     async revokeRetired() {

@@ -25,7 +25,7 @@ const NO_LOGIN = { adminUser: null, adminPasswordRef: null };
 
 /** The customer's router, and the password that belongs to it alone. */
 export function openSavedRouter(
-  { keychain, clock }: Pick<Device, 'keychain' | 'clock'>,
+  { clock }: Pick<Device, 'clock'>,
   storage: Storage,
 ) {
   const store = storage.open<SavedRouter | null>({
@@ -53,7 +53,7 @@ export function openSavedRouter(
     const oldRef = store.get()?.adminPasswordRef;
     await store.set(next);
     if (oldRef && oldRef !== next?.adminPasswordRef) {
-      await keychain.remove(oldRef);
+      await storage.secrets.remove(oldRef);
     }
   }
 
@@ -63,7 +63,7 @@ export function openSavedRouter(
       return null;
     }
     // An unreadable entry is mended by asking for the password again.
-    const password = await keychain
+    const password = await storage.secrets
       .read(router.adminPasswordRef)
       .catch(() => null);
     return password === null ? null : { user: router.adminUser, password };
@@ -87,7 +87,7 @@ export function openSavedRouter(
     saveLogin: (identity: RouterIdentity, { user, password }: Credentials) =>
       inOrder(async () => {
         const adminPasswordRef = `router/${identity.id}`;
-        await keychain.write(adminPasswordRef, password);
+        await storage.secrets.write(adminPasswordRef, password);
         await replace({
           ...seenNow(identity),
           adminUser: user,

@@ -1,5 +1,6 @@
 import { instantTimings } from '../../../simulator/router/state';
 import { startWorld } from '../../../testing/world';
+import { RouterError } from '../router/errors';
 import { generatePassword } from './password';
 
 const HOUR_MS = 3_600_000;
@@ -142,6 +143,22 @@ test('a refused start leaves no share', async () => {
   });
   expect(shares.all.get()).toEqual([]);
   expect([...world.memory.keychain.values()]).toEqual(['maple1234']);
+});
+
+test('a start that the router keeps only in part leaves the network off', async () => {
+  const { setGuest: write } = client;
+  // It comes on, but under its old name.
+  client.setGuest = async ({ ssid, ...rest }) => {
+    await write(rest);
+    if (ssid) {
+      throw new RouterError('not_applied');
+    }
+  };
+  await expect(shares.start(client, PARTY)).rejects.toMatchObject({
+    kind: 'not_applied',
+  });
+  expect(guest().enabled).toBe(false);
+  expect(shares.all.get()).toEqual([]);
 });
 
 test('an open network gets its password before it comes on', async () => {

@@ -4,7 +4,7 @@ import type { Observable } from '../observable';
 import type { Device } from '../ports';
 import { randomId } from '../randomId';
 import type { RouterAccess } from '../router/access';
-import { isRouterError, RouterError } from '../router/errors';
+import { isRouterError, nullOn, RouterError } from '../router/errors';
 import type { RouterClient } from '../router/types';
 import type { Storage } from '../storage/storage';
 import { createQueue } from '../tasks';
@@ -53,7 +53,7 @@ async function readGuest(client: RouterClient) {
 }
 
 export function createShares({ device, router, storage }: Parts) {
-  const { keychain, clock } = device;
+  const { clock } = device;
   const store = storage.open<GuestShare[]>({
     key: 'shares',
     schema: array(guestShareSchema).required(),
@@ -67,7 +67,8 @@ export function createShares({ device, router, storage }: Parts) {
     get: () => store.get().find(share => share.enabled) ?? null,
     subscribe: store.subscribe,
   };
-  const passwordOf = (share: GuestShare) => keychain.read(secretName(share));
+  const passwordOf = (share: GuestShare) =>
+    storage.secrets.read(secretName(share));
   const soonestEnd = () =>
     Math.min(...store.get().map(share => msLeft(share, clock.now())));
 
@@ -77,7 +78,7 @@ export function createShares({ device, router, storage }: Parts) {
     );
 
   async function forget(share: GuestShare) {
-    await keychain.remove(secretName(share));
+    await storage.secrets.remove(secretName(share));
     await store.update(all => all.filter(one => one.id !== share.id));
   }
 
@@ -117,7 +118,10 @@ export function createShares({ device, router, storage }: Parts) {
     inOrder(async () => {
       const state = await compare(client);
       const isOver = state.share && msLeft(state.share, clock.now()) <= 0;
-      return isOver ? switchNetworkOff(client) : state;
+      // If the router refuses, the screen still needs the state to offer its switch.
+      return (
+        (isOver && (await switchNetworkOff(client).catch(nullOn()))) || state
+      );
     });
 
   async function sync() {
@@ -155,6 +159,14 @@ export function createShares({ device, router, storage }: Parts) {
   // Whoever finds the router renews its "last seen".
   router.saved.subscribe(endIfDue);
 
+  /** A router may keep a part of a failed start, such as being switched on. */
+  async function undoStart(client: RouterClient, wasOn: boolean) {
+    if (!wasOn) {
+      await client.setGuest({ enabled: false });
+    }
+    await compare(client);
+  }
+
   async function start(
     client: RouterClient,
     { ssid, password, timer }: NameAndPassword & { timer: Timer },
@@ -178,11 +190,11 @@ export function createShares({ device, router, storage }: Parts) {
     // Saved first, so that no network is ever on without its timer.
     await store.update(all => [share, ...all]);
     try {
-      await keychain.write(secretName(share), password);
+      await storage.secrets.write(secretName(share), password);
       await client.setGuest({ ssid, password, enabled: true });
     } catch (error) {
       if (!isRouterError(error, 'unconfirmed')) {
-        await forget(share);
+        await undoStart(client, network.enabled).catch(nullOn());
       }
       throw error;
     }

@@ -23,6 +23,7 @@ export class StorageError extends Error {}
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
 const INSTALLED_KEY = 'installed';
+const SECRET_PREFIX = 'secret/';
 
 /** Reads the phone's saved data once; each store is checked on first use. */
 export async function openStorage({
@@ -96,6 +97,7 @@ export async function openStorage({
 
   return {
     open,
+    secrets: createSecrets({ keychain, keyValues }),
     damagedKeys: damagedKeys as Observable<string[]>,
     async removeDamaged() {
       const keys = Object.keys(await keyValues.readAll());
@@ -105,6 +107,39 @@ export async function openStorage({
       damagedKeys.set([]);
     },
     dismissDamageNotice: () => damagedKeys.set([]),
+  };
+}
+
+/**
+ * For keychain entries whose names vary. Each name is also a key in storage,
+ * so it can be found when the store that referred to it is damaged.
+ */
+function createSecrets({
+  keychain,
+  keyValues,
+}: Pick<Device, 'keychain' | 'keyValues'>) {
+  async function remove(name: string) {
+    await keychain.remove(name);
+    await keyValues.remove(SECRET_PREFIX + name);
+  }
+
+  return {
+    read: (name: string) => keychain.read(name),
+    async write(name: string, secret: string) {
+      await keyValues.write(SECRET_PREFIX + name, '1').catch(error => {
+        throw new StorageError(`Could not note a secret's name: ${error}`);
+      });
+      await keychain.write(name, secret);
+    },
+    remove,
+    async removeAllBut(kept: string | undefined) {
+      const names = Object.keys(await keyValues.readAll())
+        .filter(key => key.startsWith(SECRET_PREFIX))
+        .map(key => key.slice(SECRET_PREFIX.length));
+      for (const name of names.filter(one => one !== kept)) {
+        await remove(name);
+      }
+    },
   };
 }
 

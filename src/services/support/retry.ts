@@ -4,10 +4,7 @@ const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
 
 /** Jitter keeps all phones from returning at once after an outage. */
-export function pauseAfter(
-  failures: number,
-  device: Pick<Device, 'randomBytes'>,
-) {
+function pauseAfter(failures: number, device: Pick<Device, 'randomBytes'>) {
   const full = Math.min(FIRST_PAUSE_MS * 2 ** (failures - 1), LONGEST_PAUSE_MS);
   const [random = 0] = device.randomBytes(1);
   return (full / 2) * (1 + random / 255);

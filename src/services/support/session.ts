@@ -16,8 +16,7 @@ import { hasArrived } from './view';
 interface Parts {
   device: Device;
   serverUrl: string;
-  account: Pick<AccountService, 'call'>;
-  readToken(accountId: string): Promise<string | null>;
+  account: Pick<AccountService, 'call' | 'readToken'>;
   cache: Cache;
   reader: Reader;
   outbox: Outbox;
@@ -81,7 +80,7 @@ export function startSession(accountId: string, parts: Parts) {
   });
 
   const connect = untilItWorks(device, ended.signal, async forgetFailures => {
-    const token = await parts.readToken(accountId);
+    const token = await account.readToken(accountId);
     if (token !== null && !ended.signal.aborted) {
       socket = openCaseSocket({
         device,

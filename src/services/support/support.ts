@@ -10,8 +10,6 @@ import {
 import type { Provider } from '../../config/types';
 import { t } from '../../i18n';
 import type { AccountService } from '../account/account';
-import { createTokens } from '../account/tokens';
-import type { Api } from '../api/api';
 import { isoNow } from '../clock';
 import type { createFixes } from '../fixes/fixes';
 import type { Observable } from '../observable';
@@ -30,7 +28,6 @@ interface Parts {
   device: Device;
   provider: Provider;
   storage: Storage;
-  api: Api;
   account: AccountService;
   fixes: Pick<ReturnType<typeof createFixes>, 'failed'>;
 }
@@ -41,7 +38,7 @@ export interface Enclosures {
 }
 
 export function createSupport(parts: Parts) {
-  const { device, provider, storage, api, account, fixes } = parts;
+  const { device, provider, storage, account, fixes } = parts;
   const signedInId = () => account.current.get()?.id;
   const cache = createCache(storage, signedInId);
   const reader = createReader(account, cache, device.clock);
@@ -76,7 +73,6 @@ export function createSupport(parts: Parts) {
           device,
           serverUrl: provider.serverUrl,
           account,
-          readToken: createTokens(device.keychain, api).read,
           cache,
           reader,
           outbox,
