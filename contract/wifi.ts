@@ -7,13 +7,14 @@ const MAX_PASSWORD = 63;
 const NOT_TEXT = /[^ -~\u00a0-\ud7ff\ue000-\u{10ffff}]/u;
 
 /** What one router accepts as a name, which may be less than WiFi allows. */
-export interface NameLimits {
+export interface SsidLimits {
   minLength: number;
   maxLength: number;
+  /** Null when the router does not say. */
   allowedCharacters: string | null;
 }
 
-function routerObjection(ssid: string, limits: NameLimits) {
+function routerObjection(ssid: string, limits: SsidLimits) {
   const characters = Array.from(ssid);
   const refused = characters.find(
     one => limits.allowedCharacters?.includes(one) === false,
@@ -27,7 +28,7 @@ function routerObjection(ssid: string, limits: NameLimits) {
     : undefined;
 }
 
-function ssidObjection(ssid: string, limits: NameLimits[]) {
+export function ssidObjection(ssid: string, limits: SsidLimits[]) {
   if (ssid === '') {
     return 'Enter a name.';
   }
@@ -40,7 +41,7 @@ function ssidObjection(ssid: string, limits: NameLimits[]) {
   return limits.map(one => routerObjection(ssid, one)).find(Boolean);
 }
 
-function passwordObjection(password: string) {
+export function passwordObjection(password: string) {
   if (password.length < MIN_PASSWORD || password.length > MAX_PASSWORD) {
     return `Use ${MIN_PASSWORD} to ${MAX_PASSWORD} characters.`;
   }
@@ -63,7 +64,7 @@ const field = (
 
 /** `kept` values pass as they are, since nothing is written for them. */
 export const wifiSchema = (
-  limits: NameLimits[],
+  limits: SsidLimits[],
   kept?: { ssid: string; password: string },
 ) =>
   object({
@@ -72,7 +73,7 @@ export const wifiSchema = (
   });
 
 /** Under a home network's name, the customer's own devices could stray onto it. */
-export const guestWifiSchema = (limits: NameLimits, homeNames: string[]) =>
+export const guestWifiSchema = (limits: SsidLimits, homeNames: string[]) =>
   wifiSchema([limits]).shape({
     ssid: field(ssid =>
       homeNames.includes(ssid)

@@ -12,7 +12,8 @@ import { type Api, ApiError } from '../api/api';
 import { isoNow } from '../clock';
 import type { Observable } from '../observable';
 import type { Device } from '../ports';
-import { type Storage, StorageError } from '../storage/storage';
+import { createRefresher } from '../refresher';
+import type { Storage } from '../storage/storage';
 import { createFeedbackQueue } from './feedbackQueue';
 
 export interface HelpDependencies {
@@ -48,7 +49,6 @@ export function createHelp(dependencies: HelpDependencies) {
     initial: { fetchedAt: null, content: null },
   });
   let shown: { from: unknown; help: CurrentHelp } | undefined;
-  let refreshing: Promise<boolean> | undefined;
 
   // An app update can overtake the cached copy, or link to what it lacks.
   function currentHelp() {
@@ -83,18 +83,8 @@ export function createHelp(dependencies: HelpDependencies) {
   }
 
   async function updateCache() {
-    try {
-      const content = await fetchNewerContent();
-      await cache.set({ content, fetchedAt: isoNow(device.clock) });
-      return true;
-    } catch (error) {
-      if (error instanceof ApiError || error instanceof StorageError) {
-        return false;
-      }
-      throw error;
-    } finally {
-      refreshing = undefined;
-    }
+    const content = await fetchNewerContent();
+    await cache.set({ content, fetchedAt: isoNow(device.clock) });
   }
 
   const content: Observable<CurrentHelp> = {
@@ -104,8 +94,7 @@ export function createHelp(dependencies: HelpDependencies) {
 
   return {
     content,
-    /** Resolves with false, and keeps the copy in use, when it cannot update. */
-    refresh: () => (refreshing ??= updateCache()),
+    refresh: createRefresher(updateCache).refresh,
     clearCache: cache.reset,
     ...createFeedbackQueue(dependencies),
   };

@@ -8,8 +8,9 @@ import {
 } from '../../../contract/promotions';
 import type { Api } from '../api/api';
 import { isoNow } from '../clock';
-import { createObservable, type Observable } from '../observable';
+import type { Observable } from '../observable';
 import type { Device } from '../ports';
+import { createRefresher } from '../refresher';
 import type { Storage } from '../storage/storage';
 
 interface Parts {
@@ -36,33 +37,17 @@ export function createPromotions({ api, storage, device }: Parts) {
     schema: copySchema.nullable().defined(),
     initial: null,
   });
-  const failure = createObservable<unknown>(null);
-  let refreshing: Promise<boolean> | undefined;
 
-  async function updateCopy() {
-    try {
+  return {
+    /** The server's last answer. Read it through `stillValid`. */
+    copy: copy as Observable<Copy | null>,
+    clearCache: copy.reset,
+    ...createRefresher(async () => {
       const { promotions } = await api({
         path: '/promotions',
         reply: promotionListSchema,
       });
       await copy.set({ promotions, fetchedAt: isoNow(device.clock) });
-      failure.set(null);
-      return true;
-    } catch (error) {
-      failure.set(error);
-      return false;
-    } finally {
-      refreshing = undefined;
-    }
-  }
-
-  return {
-    /** The server's last answer. Read it through `stillValid`. */
-    copy: copy as Observable<Copy | null>,
-    /** Why the latest refresh failed, or null. */
-    failure: failure as Observable<unknown>,
-    /** Resolves with false, and keeps the copy, when it cannot update. */
-    refresh: () => (refreshing ??= updateCopy()),
-    clearCache: copy.reset,
+    }),
   };
 }

@@ -1,3 +1,4 @@
+import type { SsidLimits } from '../../../contract/wifi';
 import type { LineKind } from '../../../contract/analysis';
 
 /** What a router tells anyone on its network. */
@@ -42,13 +43,6 @@ export interface WifiNetwork {
   /** False for an open network, where the password protects nothing. */
   secured: boolean;
   ssidLimits: SsidLimits;
-}
-
-export interface SsidLimits {
-  minLength: number;
-  maxLength: number;
-  /** Null when the router does not say. */
-  allowedCharacters: string | null;
 }
 
 /** How the router sees this phone. */

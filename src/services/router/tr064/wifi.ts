@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { passwordObjection, ssidObjection } from '../../../../contract/wifi';
 import { type Service, servicesNamed } from '../description';
 import { nullOn, RouterError } from '../errors';
 import {
@@ -10,14 +11,13 @@ import {
   toBoolean,
   toInteger,
 } from '../soap';
-import type { Band, SsidLimits, WifiChange, WifiNetwork } from '../types';
+import type { Band, WifiChange, WifiNetwork } from '../types';
 import { readBack, type Session, unconfirmedIfLost } from './session';
 
 const BANDS: Record<string, Band> = { 2400: '2.4', 5000: '5', 6000: '6' };
 const ROLES = { normal: 'radio', guest: 'guest' } as const;
 const OPEN_BEACON_TYPES = ['None', 'OWE', 'OWETrans'];
 const WPA2 = '11i';
-const PASSPHRASE = /^[ -~]{8,63}$/;
 const LAST_2_4_GHZ_CHANNEL = 14;
 
 /** Old firmware does not name the band, but has no 6 GHz either. */
@@ -44,15 +44,6 @@ const settingsOf = (info: Outputs) => ({
 function signalPercentOf(station: Outputs) {
   const percent = toInteger(station['X_AVM-DE_SignalStrength']) ?? 0;
   return percent > 0 && percent <= 100 ? percent : null;
-}
-
-function fitsLimits(ssid: string, limits: SsidLimits) {
-  const characters = Array.from(ssid);
-  return (
-    characters.length >= limits.minLength &&
-    characters.length <= limits.maxLength &&
-    characters.every(one => limits.allowedCharacters?.includes(one) ?? true)
-  );
 }
 
 export function createWifi(session: Session) {
@@ -116,7 +107,7 @@ export function createWifi(session: Session) {
       }
     }
     if (ssid !== undefined && ssid !== now.ssid) {
-      if (!fitsLimits(ssid, now.ssidLimits)) {
+      if (ssidObjection(ssid, [now.ssidLimits])) {
         throw new RouterError('invalid_value');
       }
       writes.push(['SetSSID', { SSID: ssid }]);
@@ -128,7 +119,7 @@ export function createWifi(session: Session) {
   }
 
   async function apply(service: Service, change: WifiChange) {
-    if (change.password !== undefined && !PASSPHRASE.test(change.password)) {
+    if (change.password !== undefined && passwordObjection(change.password)) {
       throw new RouterError('invalid_value');
     }
     const writes = await writesFor(service, change);
