@@ -144,3 +144,14 @@ describe('findHelpFlaws', () => {
     );
   });
 });
+
+test.each(
+  instructions
+    .map(({ id }) => id)
+    .filter(id => /^(wifi|guest|change).*_by_hand$/.test(id)),
+)('help without %s, which a screen links to, is refused', id => {
+  const others = instructions.filter(one => one.id !== id);
+  expect(findHelpFlaws({ ...shippedHelp, instructions: others })).toContain(
+    `Instruction "${id}" is missing, and the app links to it.`,
+  );
+});

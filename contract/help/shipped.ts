@@ -18,7 +18,7 @@ const guides = [
 
 export const shippedHelp: HelpContent = {
   // The newer copy wins, so move this date with every change of content.
-  updatedAt: '2027-01-06T00:00:00Z',
+  updatedAt: '2027-01-06T01:00:00Z',
   topics: guides.map(guide => guide.topic),
   nodes: guides.flatMap(guide => guide.nodes),
   instructions: [

@@ -101,6 +101,18 @@ export const wifiInstructions = [
     ],
   ),
   instruction(
+    'wifi_channel_by_hand',
+    'Change the WiFi channel',
+    'Networks nearby that use the same channel take turns with yours, which slows it down. Your WiFi name and password stay as they are.',
+    [
+      [OPEN_SETTINGS_PAGE, 'router_label'],
+      'Open “WiFi” or “Wireless”, then “Channel” or “Radio channel”.',
+      'If a fixed number is set, choose “Auto”. If it is on “Auto” already, choose 1, 6 or 11 for 2.4 GHz, or 36, 40, 44 or 48 for 5 GHz.',
+      'Save. Your devices lose the WiFi for a moment, and join again by themselves.',
+      'Measure the room again. If it is no faster, try another of these channels, or go back to “Auto”.',
+    ],
+  ),
+  instruction(
     'change_wifi_by_hand',
     'Change the WiFi name or password by hand',
     'You can do this on the router’s own settings page. Every device then has to join again, including printers and TVs.',

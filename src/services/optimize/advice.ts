@@ -1,3 +1,5 @@
+import type { ByHandInstructionId } from '../../../contract/help/verify';
+import type { LinkedInstructionId } from '../../../contract/problems';
 import { type Rating, rateSignal } from '../signal';
 import type { Room, RoomMeasurement } from './sessions';
 
@@ -12,10 +14,13 @@ export const INSTRUCTION_FOR = {
   add_repeater: 'weak_signal',
   use_far_band: 'wifi_band_by_hand',
   use_fast_band: 'wifi_band_by_hand',
-  change_channel: 'power_plug_restart',
+  change_channel: 'wifi_channel_by_hand',
   compare_at_router: 'slow_internet',
   check_line: null,
-} as const;
+} as const satisfies Record<
+  string,
+  LinkedInstructionId | ByHandInstructionId | null
+>;
 
 export type Advice = keyof typeof INSTRUCTION_FOR;
 
