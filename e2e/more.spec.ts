@@ -93,8 +93,11 @@ test('clearing switches the guest WiFi off and empties the screens at once', asy
   await openTab(page, 'More');
   expect(guestIsOn(home)).toBe(true);
 
+  home.router.update({ secondFactor: { mode: 'all_writes' } });
   await tap(page, /Clear local data/);
   await tap(page, 'Switch it off and clear data');
+  await expect(heading(page, 'Press a button on your router')).toBeVisible();
+  home.router.pressButton();
   await expect(page.getByText('Local data has been cleared')).toBeVisible();
   await expect(page.getByText('None yet.')).toBeVisible();
   await expect(page.getByText(email)).toBeVisible();

@@ -1,5 +1,7 @@
+import { rateSignal } from '../src/services/signal';
 import { expect, shot, test } from './testing';
 import { button, checkConnection, heading, openTab, tap } from './testing/app';
+import { tapTwice } from './testing/tapTwice';
 
 const chartRow = (page, name) => page.getByRole('img', { name });
 const link = (page, name) => page.getByRole('link', { name });
@@ -10,7 +12,7 @@ async function startSession(page, name = 'Ground floor') {
   await tap(page, 'Optimize WiFi');
   await tap(page, 'New session');
   await page.getByLabel('Session name').fill(name);
-  await tap(page, 'Create session');
+  await tapTwice(page, 'Create session');
   await expect(heading(page, name)).toBeVisible();
 }
 
@@ -144,6 +146,44 @@ test('names are checked at the field, and a session ends at 30 rooms', async ({
   await expect(page.getByText(/at most 30 rooms/)).toBeVisible();
   await expect(button(page, 'Add room')).toBeHidden();
   await expect(chartRow(page, /Not measured yet/)).toHaveCount(30);
+});
+
+test('30 measured rooms are charted, and a slow one leads to the channel instruction', async ({
+  page,
+}) => {
+  const createdAt = new Date().toISOString();
+  const rooms = Array.from({ length: 30 }, (_, index) => {
+    const rssiDbm = -40 - Math.round(index * 1.5);
+    const downMbps = index === 1 ? 12 : 300 - index * 10;
+    return {
+      id: `room${index}`,
+      name: `Room ${index + 1}`,
+      measurement: {
+        rssiDbm,
+        downMbps,
+        estimated: false,
+        band: '5',
+        measuredAt: createdAt,
+        rating: rateSignal(rssiDbm),
+      },
+    };
+  });
+  const data = [{ id: 'house', name: 'Big house', createdAt, rooms }];
+  await page.evaluate(
+    saved => localStorage.setItem('storage:measurementSessions', saved),
+    JSON.stringify({ format: 1, data }),
+  );
+  await page.setViewportSize({ width: 320, height: 1100 });
+  await page.reload();
+  await tap(page, 'Optimize WiFi');
+  await tap(page, /Big house/);
+  await expect(chartRow(page, /^Room \d+: .* dBm/)).toHaveCount(30);
+  await shot(page, 'optimize-30-top');
+  await chartRow(page, /^Room 30:/).scrollIntoViewIfNeeded();
+  await shot(page, 'optimize-30-end');
+  await link(page, 'How to change the channel').click();
+  await expect(heading(page, 'Change the WiFi channel')).toBeVisible();
+  await shot(page, 'optimize-channel');
 });
 
 test.describe('on a small iPhone with a slow line', () => {

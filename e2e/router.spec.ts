@@ -73,7 +73,13 @@ test('a new name and password take one guided rejoin, across an app kill', async
   await sees(page, 'Sent, not yet confirmed');
   await expect.poll(() => home.phone.network).toBeNull();
   await page.reload();
-  await openTab(page, 'Router');
+  await openTab(page, 'More');
+  await tap(page, /Clear local data/);
+  await expect(text(page, 'Your WiFi change is not finished')).toBeVisible();
+  await tap(page, 'Cancel');
+  await openTab(page, 'Home');
+  await shot(page, 'home-wifi-change');
+  await tap(page, /Finish your WiFi change/);
   await expect(input(page, 'WiFi key')).toHaveValue('a new password');
   await shot(page, 'router-rejoin');
   await tap(page, 'Join this WiFi');
@@ -118,6 +124,18 @@ test('a band goes off once the router’s button is pressed', async ({
   home.router.pressButton();
   await sees(page, 'Your router has confirmed the change');
   expect(home.router.state.wifi.ghz2.enabled).toBe(false);
+});
+
+test('a restart waits for the router’s button too', async ({ page, home }) => {
+  await openEditor(page, home);
+  home.router.update({ secondFactor: { mode: 'all_writes' } });
+  await tap(page, 'Restart router');
+  await tap(page, 'Restart router now');
+  await sees(page, 'Press a button on your router');
+  home.router.pressButton();
+  await expect
+    .poll(() => home.router.calls.findLast(one => one.action === 'Reboot'))
+    .toMatchObject({ result: 'ok' });
 });
 
 test('a failed save is shown, and the typed text stays', async ({

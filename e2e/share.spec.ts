@@ -9,6 +9,7 @@ import {
   sees,
   text,
 } from './testing/landline';
+import { tapTwice } from './testing/tapTwice';
 
 const HOUR_MS = 3_600_000;
 const ZXING_PACKAGES =
@@ -70,6 +71,11 @@ test('acceptance 8: a 1 h share shows a QR code and is saved with its end', asyn
   await shot(page, 'share-on');
   await tap(page, 'Copy password');
   await expect.poll(() => home.phone.clipboard).toBe(password);
+  await tap(page, 'Share');
+  await expect.poll(home.phone.opened.get).toEqual({
+    screen: 'share_sheet',
+    text: `WiFi name: Example Box Guest\nPassword: ${password}`,
+  });
 
   home.phone.update({ wifiOn: false });
   await sees(page, 'Last known guest WiFi');
@@ -111,12 +117,33 @@ test('the timer acts while the app is open on another screen', async ({
   await expect.poll(() => guest(home).enabled).toBe(false);
 });
 
+test('an overdue share can be ended on a router that wants a button press', async ({
+  page,
+  home,
+}) => {
+  await page.clock.install();
+  await openShare(page, home);
+  await shareForAnHour(page);
+  home.router.update({ secondFactor: { mode: 'all_writes' } });
+  await tap(page, 'Back');
+  await page.clock.fastForward(HOUR_MS + 1000);
+  await tap(page, /Share WiFi/);
+  await expect(text(page, 'Its time was up')).toBeVisible();
+  await shot(page, 'share-overdue');
+  await toggle(page).click();
+  await sees(page, 'Press a button on your router');
+  home.router.pressButton();
+  await expect(text(page, /^Ended$/)).toBeVisible();
+  expect(guest(home).enabled).toBe(false);
+});
+
 test('deleting an active share offers to switch the network off', async ({
   page,
   home,
 }) => {
   await openShare(page, home);
-  await shareForAnHour(page);
+  await tapTwice(page, 'Switch on and show code');
+  await expect(code(page)).toBeVisible();
   await tap(page, /^Delete share/);
   await expect(text(page, 'is still on')).toBeVisible();
   await shot(page, 'share-delete');

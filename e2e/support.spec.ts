@@ -3,6 +3,7 @@ import { expect, shot, test } from './testing';
 import { completeSignIn, field, signIn } from './testing/account';
 import { button, checkConnection, heading, openTab, tap } from './testing/app';
 import { activate, text } from './testing/landline';
+import { tapTwice } from './testing/tapTwice';
 
 const PENDING = 'Pending: not sent yet';
 let replies = 0;
@@ -120,6 +121,8 @@ test('acceptance 4: an agent’s reply appears without a refresh', async ({
   await expect(text(page, /Half a thought/)).toBeVisible();
   expect((await desk.read()).status).toBe('closed');
   await shot(page, 'support-closed');
+  await tap(page, 'Open a new case');
+  await expect(chosenTopic(page)).toContainText('Internet');
 });
 
 test('acceptance 10: a message in airplane mode is pending, and sent after reconnecting', async ({
@@ -232,6 +235,23 @@ test('a list that cannot be loaded says so, and recovers', async ({
   await expect(text(page, 'No cases yet')).toBeVisible();
 });
 
+test('a double tap sends a case and a message once', async ({
+  page,
+  server,
+}) => {
+  await signInAnew({ page, server });
+  await startCase(page, 'Tapped in a hurry.');
+  await tapTwice(page, 'Send case');
+  const desk = await deskFor({ page, server });
+  await field(page, 'Your reply').fill('Once.');
+  await tapTwice(page, 'Send');
+  await expect(field(page, 'Your reply')).toHaveValue('');
+  await reply(page, 'Last.');
+  await expect.poll(desk.bodies).toEqual(['Once.', 'Last.']);
+  await tap(page, 'Back');
+  await expect(button(page, /Tapped in a hurry/)).toHaveCount(1);
+});
+
 test('markup stays text', async ({ page, server }) => {
   const markup = who =>
     `<img src=x onerror="${who}()"> <b>{{time}}</b> $t(common.back)`;
@@ -319,10 +339,18 @@ test.describe('"Send to support" fills in the case', () => {
     await tap(page, /No internet at all/);
     await tap(page, /Still not working/);
     await expect(heading(page, 'Also sent with this case')).toBeVisible();
+    await attachToggle(page).click();
+    await expect(text(page, 'model are not sent')).toBeVisible();
+    await text(page, 'with or without an analysis').scrollIntoViewIfNeeded();
+    await shot(page, 'support-notes');
     await tap(page, 'Send case');
     const stored = await (await deskFor({ page, server })).read();
     expect(stored.topic).toBe('No internet at all');
     expect(stored.attachment.answers).not.toEqual([]);
+    expect(stored).toMatchObject({
+      analysis: null,
+      attachment: { phoneModel: null, fixesTried: [] },
+    });
   });
 
   test('from the landline step, without the code', async ({

@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { SupportContext } from '../navigation/routes';
@@ -13,6 +12,7 @@ import { withScope } from '../services/tasks';
 import { useNow } from './useNow';
 import { useObserved } from './useObserved';
 import { useServices } from './useServices';
+import { useSingleMutation } from './useSingleMutation';
 
 /** With a working connection, the next screen opens with the case number. */
 const WAIT_FOR_NUMBER_MS = 1500;
@@ -59,22 +59,20 @@ export function useCaseForm(
     });
   }, [drafts, start, subscribe]);
 
-  const opening = useMutation({
-    async mutationFn(form: CaseForm) {
-      const caseId = await support.openCase(form, {
-        run: attach && run ? run : null,
-        notes,
-      });
-      await Promise.all(FIELDS.map(one => drafts.write(draftName(one), '')));
-      await withScope(undefined, signal =>
-        Promise.race([
-          support.flush().catch(() => undefined),
-          device.clock.sleep(WAIT_FOR_NUMBER_MS, signal),
-        ]),
-      );
-      return caseId;
-    },
-  });
+  const opening = useSingleMutation(async (form: CaseForm) => {
+    const caseId = await support.openCase(form, {
+      run: attach && run ? run : null,
+      notes,
+    });
+    await Promise.all(FIELDS.map(one => drafts.write(draftName(one), '')));
+    await withScope(undefined, signal =>
+      Promise.race([
+        support.flush().catch(() => undefined),
+        device.clock.sleep(WAIT_FOR_NUMBER_MS, signal),
+      ]),
+    );
+    return caseId;
+  }, onOpened);
 
   return {
     control,
@@ -82,10 +80,6 @@ export function useCaseForm(
     attachment: { run, now, recent, attach, setAttach, notes },
     busy: opening.isPending,
     error: opening.error,
-    submit: handleSubmit(
-      form =>
-        opening.isPending ||
-        opening.mutate(form, { onSuccess: caseId => onOpened(caseId) }),
-    ),
+    submit: handleSubmit(opening.mutate),
   };
 }

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { describeError } from '../services/describeError';
 import { replyDraft } from '../services/support/drafts';
 import { useServices } from './useServices';
+import { useSingleMutation } from './useSingleMutation';
 
 export function useCaseReply(caseId: string, onSent: () => void) {
   const { support } = useServices();
@@ -16,20 +16,17 @@ export function useCaseReply(caseId: string, onSent: () => void) {
     void support.drafts.write(draftName, next);
   }
 
-  const sending = useMutation({
-    mutationFn: (body: string) => support.sendMessage(caseId, body),
-    onSuccess(_, body) {
-      // Whatever was typed during the save stays in the field.
-      keep(latest.current.replace(body, ''));
-      onSent();
-    },
-  });
+  const sending = useSingleMutation(async (body: string) => {
+    await support.sendMessage(caseId, body);
+    // Whatever was typed during the save stays in the field.
+    keep(latest.current.replace(body, ''));
+  }, onSent);
 
   return {
     text,
     error: sending.error ? describeError(sending.error) : undefined,
     busy: sending.isPending,
-    send: () => sending.mutate(text),
+    send: () => sending.mutate(latest.current),
     change(next: string) {
       keep(next);
       if (sending.isError) {

@@ -3,12 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import type { FixId } from '../../contract/problems';
 import type { FixProgress } from '../services/fixes/steps';
 import { isRouterError } from '../services/router/errors';
-import { useRouterAction } from './useRouterAction';
+import { useRouterWrite } from './useRouterWrite';
 import { useServices } from './useServices';
 
 export function useFix(fixId: FixId) {
   const { fixes } = useServices();
-  const withRouter = useRouterAction();
+  const write = useRouterWrite();
   const [progress, onProgress] = useState<FixProgress>({ step: 'order' });
   const current = useRef<AbortController>(null);
   useEffect(() => () => current.current?.abort(), []);
@@ -17,7 +17,7 @@ export function useFix(fixId: FixId) {
     mutationFn: () => {
       const { signal } = (current.current = new AbortController());
       onProgress({ step: 'order' });
-      return withRouter(client =>
+      return write(client =>
         fixes.apply(fixId, { client, signal, onProgress }),
       );
     },

@@ -10,6 +10,7 @@ import { LandlineResumeCard } from '../landline/LandlineResumeCard';
 import { PromotionBanner } from '../promotions/PromotionBanner';
 import { StatusCard } from './StatusCard';
 import { Tiles } from './Tiles';
+import { WifiChangeRow } from './WifiChangeRow';
 
 function partOfDay(now: number) {
   const hour = new Date(now).getHours();
@@ -39,6 +40,7 @@ export function HomeScreen() {
           />
         </Notice>
       )}
+      <WifiChangeRow />
       <StatusCard />
       <LandlineResumeCard />
       <PasskeyOffer />

@@ -13,10 +13,11 @@ interface Props {
 
 export function ClearDataQuestion({ onAnswer }: Props) {
   const { t } = useTranslation();
-  const { account, shares, support } = useServices();
+  const { account, shares, support, wifiSettings } = useServices();
   const signedIn = useObserved(account.current) !== null;
   const count = useObserved(support.unsentCount);
   const share = useObserved(shares.active);
+  const change = useObserved(wifiSettings.change);
   return (
     <>
       <AppText>{t('more.clear.text')}</AppText>
@@ -27,6 +28,9 @@ export function ClearDataQuestion({ onAnswer }: Props) {
       )}
       {count > 0 && (
         <Notice tone="warning" text={t('more.clear.unsent', { count })} />
+      )}
+      {change?.status === 'sent' && (
+        <Notice tone="warning" text={t('more.clear.wifiChange')} />
       )}
       {share && (
         <>

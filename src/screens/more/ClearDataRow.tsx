@@ -3,7 +3,7 @@ import { useDialog } from '../../components/DialogHost';
 import { MenuRow } from '../../components/MenuRow';
 import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
-import { useRouterAction } from '../../hooks/useRouterAction';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
 import { clearLocalData } from '../../services/clearLocalData';
 import { describeError } from '../../services/describeError';
@@ -15,12 +15,12 @@ export function ClearDataRow() {
   const { t } = useTranslation();
   const services = useServices();
   const showDialog = useDialog();
-  const onRouter = useRouterAction();
+  const write = useRouterWrite();
   const freshenScreens = useFreshScreens();
 
   async function switchGuestOff() {
     try {
-      await onRouter(client => services.shares.switchOff(client));
+      await write(client => services.shares.switchOff(client));
       return true;
     } catch (error) {
       if (!isRouterError(error, 'cancelled')) {

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { object, type StringSchema } from 'yup';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/Field';
+import { useSingleMutation } from '../../hooks/useSingleMutation';
 import { describeMeasurementError } from '../../services/optimize/errors';
 
 interface Props {
@@ -18,16 +19,17 @@ interface Props {
 
 export function NameForm(props: Props) {
   const { inDialog, initialName = '' } = props;
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     resolver: yupResolver(object({ name: props.rule })),
     defaultValues: { name: initialName },
   });
-  const submit = handleSubmit(({ name }) =>
+  const save = useSingleMutation(({ name }: { name: string }) =>
     props.onSave(name).then(
       () => reset(),
       error => setError('name', { message: describeMeasurementError(error) }),
     ),
   );
+  const submit = handleSubmit(save.mutate);
   return (
     <>
       <FormField
@@ -38,12 +40,12 @@ export function NameForm(props: Props) {
         autoFocus={inDialog}
         selectTextOnFocus={inDialog}
         returnKeyType="done"
-        onSubmitEditing={() => formState.isSubmitting || submit()}
+        onSubmitEditing={() => submit()}
       />
       <Button
         kind={inDialog ? 'filled' : 'outlined'}
         label={props.submitLabel}
-        busy={formState.isSubmitting}
+        busy={save.isPending}
         onPress={submit}
       />
     </>

@@ -1,13 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState, Loading } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
-import { formatDate } from '../../i18n/format';
-import { describeError } from '../../services/describeError';
+import { LoadFailure, StaleNotice } from '../support/StaleNotice';
 import { PromotionCard } from './PromotionCard';
 import { useValidPromotions } from './useValidPromotions';
 
@@ -21,27 +18,14 @@ export function PromotionsScreen() {
     queryKey: ['promotions'],
     queryFn: promotions.refresh,
   });
-  const retry = (
-    <Button
-      kind="outlined"
-      label={t('common.tryAgain')}
-      busy={isFetching}
-      onPress={refetch}
-    />
-  );
+  const refresh = { busy: isFetching && isFetchedAfterMount, start: refetch };
 
   function renderNone() {
     if (isFetching && !isFetchedAfterMount) {
       return <Loading text={t('promotions.loading')} />;
     }
     return failure ? (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('promotions.failed')}
-        text={describeError(failure)}
-      >
-        {retry}
-      </EmptyState>
+      <LoadFailure title={t('promotions.failed')} {...{ failure, refresh }} />
     ) : (
       <EmptyState
         icon="tag-outline"
@@ -52,22 +36,11 @@ export function PromotionsScreen() {
   }
 
   return (
-    <Screen
-      title={t('promotions.title')}
-      refresh={{ busy: isFetching && isFetchedAfterMount, start: refetch }}
-    >
+    <Screen title={t('promotions.title')} refresh={refresh}>
       {valid.length === 0 && renderNone()}
-      {valid.length > 0 && copy && failure ? (
-        <Notice
-          tone="warning"
-          title={t('promotions.savedCopy', {
-            date: formatDate(copy.fetchedAt),
-          })}
-          text={describeError(failure)}
-        >
-          {retry}
-        </Notice>
-      ) : null}
+      {valid.length > 0 && copy && (
+        <StaleNotice {...{ failure, refresh }} fetchedAt={copy.fetchedAt} />
+      )}
       {valid.map(promotion => (
         <PromotionCard key={promotion.id} promotion={promotion} />
       ))}

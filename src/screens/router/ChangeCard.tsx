@@ -9,6 +9,8 @@ import { Loading } from '../../components/EmptyState';
 import { JoinWifi } from '../../components/JoinWifi';
 import { Notice } from '../../components/Notice';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
 import {
   isSameLogin,
@@ -17,8 +19,6 @@ import {
 } from '../../services/wifiSettings/networks';
 import type { ChangeRecord } from '../../services/wifiSettings/wifiSettings';
 import { WriteFailure } from './Trouble';
-import { useLiveQuery } from './useLiveQuery';
-import { useRouterWrite } from './useRouterWrite';
 
 const LOOK_EVERY_MS = 3000;
 

@@ -17,6 +17,7 @@ import { Tappable } from '../../components/Tappable';
 import { showToast } from '../../components/Toasts';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
 import {
   type HomeNetwork,
@@ -27,7 +28,6 @@ import type { NetworkEdit } from '../../services/wifiSettings/wifiSettings';
 import { usePalette } from '../../theme';
 import { bandName, describeEdit } from './describeEdit';
 import { announceFailure, WriteFailure } from './Trouble';
-import { useRouterWrite } from './useRouterWrite';
 
 interface Props {
   network: HomeNetwork;
@@ -51,7 +51,7 @@ export function NetworkCard({ network, othersOn }: Props) {
   const save = useMutation({
     mutationFn: (edit: NetworkEdit) =>
       write(client => wifiSettings.save(client, network, edit)),
-    onError: announceFailure,
+    onError: (error: Error) => announceFailure(error),
   });
 
   const isOn = (radio: Radio) => switched[radio.instance] ?? radio.enabled;

@@ -8,6 +8,7 @@ import { RouterNotFound } from '../../components/RouterNotFound';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useLandlineReading } from '../../hooks/useLandlineReading';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { readHomeNetworks } from '../../services/wifiSettings/networks';
@@ -16,7 +17,6 @@ import { ChangeCard } from './ChangeCard';
 import { NetworkCard } from './NetworkCard';
 import { RouterCard } from './RouterCard';
 import { ReadFailure } from './Trouble';
-import { useLiveQuery } from './useLiveQuery';
 
 const ALL = { queryKey: ['routerTab'] };
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { ByHandInstructionId } from '../../../contract/help/verify';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -13,7 +14,7 @@ import { isRouterError } from '../../services/router/errors';
 
 interface Props {
   error: Error | null;
-  byHand: 'change_wifi_by_hand' | 'guest_wifi_by_hand';
+  byHand: ByHandInstructionId;
 }
 
 function InstructionLink({ id, label }: { id: string; label: string }) {
@@ -27,7 +28,7 @@ function InstructionLink({ id, label }: { id: string; label: string }) {
 }
 
 /** The notice in a long form may be scrolled out of sight. */
-export function announceFailure(error: Error) {
+export function announceFailure(error: unknown) {
   if (!isRouterError(error, 'cancelled')) {
     showToast(i18n.t('router.access.failed'), 'fault');
   }

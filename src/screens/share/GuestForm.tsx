@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +11,14 @@ import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/Field';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
+import { useSingleMutation } from '../../hooks/useSingleMutation';
 import { type Timer, TIMER_MS } from '../../services/share/guestShare';
 import { generatePassword } from '../../services/share/password';
 import type { GuestState } from '../../services/share/shares';
 import type { NameAndPassword } from '../../services/wifiSettings/networks';
 import { announceFailure, WriteFailure } from '../router/Trouble';
-import { useRouterWrite } from '../router/useRouterWrite';
 
 const TIMERS = Object.keys(TIMER_MS) as Timer[];
 
@@ -42,13 +42,17 @@ export function GuestForm({ state, hidden, onChanged }: Props) {
     resolver: yupResolver(guestWifiSchema(network.ssidLimits, homeNames)),
     defaultValues: { ssid: network.ssid, password: suggested },
   });
-  const start = useMutation({
-    mutationFn: (login: NameAndPassword) =>
-      write(client => shares.start(client, { ...login, timer })),
-    onError: announceFailure,
-    onSettled: onChanged,
+  const start = useSingleMutation(async (login: NameAndPassword) => {
+    try {
+      await write(client => shares.start(client, { ...login, timer }));
+    } catch (error) {
+      announceFailure(error);
+      throw error;
+    } finally {
+      await onChanged();
+    }
   });
-  const submit = handleSubmit(login => start.mutate(login));
+  const submit = handleSubmit(start.mutate);
 
   usePreventRemove(formState.isDirty && !start.isPending, async ({ data }) => {
     const leaves = await confirm({

@@ -10,10 +10,10 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useNow } from '../../hooks/useNow';
 import { useObserved } from '../../hooks/useObserved';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
 import { type GuestShare, msLeft } from '../../services/share/guestShare';
-import { useRouterWrite } from '../router/useRouterWrite';
 
 const TONES = {
   on: 'good',

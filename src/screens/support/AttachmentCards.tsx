@@ -38,6 +38,11 @@ export function AttachmentCards(props: Props) {
           <AppText tone="secondary">{t('support.noAnalysis')}</AppText>
         )}
         {run && attach && <AnalysisFacts run={run} />}
+        {run && !attach && (
+          <AppText size="small" tone="secondary">
+            {t('support.attachment.off')}
+          </AppText>
+        )}
         {run && !recent && <Notice text={t('support.attachment.old')} />}
         {!recent && (
           <Button
@@ -54,8 +59,11 @@ export function AttachmentCards(props: Props) {
               <AppText key={index} size="small" selectable>
                 {note}
               </AppText>
-            ))}
+            ))}{' '}
           </Column>
+          <AppText size="caption" tone="secondary">
+            {t('support.attachment.notesAlways')}
+          </AppText>
         </Card>
       )}
     </>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -89,7 +90,7 @@ function Thread({ caseId }: { caseId: string }) {
       }
       footer={
         status === 'closed' ? (
-          <ClosedNote caseId={caseId} />
+          <ClosedNote caseId={caseId} topic={shown.topic} />
         ) : (
           <ReplyField caseId={caseId} onSent={showNewest} />
         )
@@ -120,8 +121,9 @@ function Thread({ caseId }: { caseId: string }) {
 }
 
 /** Support may close a case while the customer is still writing. */
-function ClosedNote({ caseId }: { caseId: string }) {
+function ClosedNote({ caseId, topic }: { caseId: string; topic: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const draft = useServices().support.drafts.read(replyDraft(caseId));
   return (
     <>
@@ -130,9 +132,14 @@ function ClosedNote({ caseId }: { caseId: string }) {
       </AppText>
       {draft !== undefined && (
         <AppText size="small" selectable numberOfLines={6}>
-          {t('support.message.leftOver', { text: draft })}
+          {t('support.message.leftOver', { text: draft })}{' '}
         </AppText>
       )}
+      <Button
+        kind="outlined"
+        label={t('support.case.openAnother')}
+        onPress={() => navigation.navigate('ContactSupport', { topic })}
+      />
     </>
   );
 }

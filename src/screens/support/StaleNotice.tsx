@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { formatDateTime } from '../../i18n/format';
 import { describeError } from '../../services/describeError';
 
 interface Props {
   failure: unknown;
-  fetchedAt: number | null;
+  fetchedAt: number | string | null;
   refresh: { busy: boolean; start(): void };
 }
 
@@ -23,11 +24,31 @@ export function StaleNotice({ failure, fetchedAt, refresh }: Props) {
       text={describeError(failure)}
     >
       <Button
-        kind="plain"
+        kind="outlined"
         label={t('common.tryAgain')}
         busy={refresh.busy}
         onPress={refresh.start}
       />
     </Notice>
   ) : null;
+}
+
+/** For when there is no saved copy to show. */
+export function LoadFailure(
+  props: Omit<Props, 'fetchedAt'> & { title: string },
+) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={props.title}
+      text={describeError(props.failure)}
+    >
+      <Button
+        label={t('common.tryAgain')}
+        busy={props.refresh.busy}
+        onPress={props.refresh.start}
+      />
+    </EmptyState>
+  );
 }

@@ -9,10 +9,9 @@ import { PageHeading, pageStyle, Screen } from '../../components/Screen';
 import { useCases } from '../../hooks/useCases';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
-import { describeError } from '../../services/describeError';
 import { CaseCard } from './CaseCard';
 import { GuestSupport } from './GuestSupport';
-import { StaleNotice } from './StaleNotice';
+import { LoadFailure, StaleNotice } from './StaleNotice';
 
 export function SupportScreen() {
   const account = useObserved(useServices().account.current);
@@ -36,17 +35,10 @@ function CaseList() {
         <Button label={t('support.list.openFirst')} onPress={openBlankCase} />
       </EmptyState>
     ) : failure ? (
-      <EmptyState
-        icon="cloud-off-outline"
+      <LoadFailure
         title={t('support.list.failedTitle')}
-        text={describeError(failure)}
-      >
-        <Button
-          label={t('common.tryAgain')}
-          busy={refresh.busy}
-          onPress={refresh.start}
-        />
-      </EmptyState>
+        {...{ failure, refresh }}
+      />
     ) : (
       <Loading text={t('support.list.loading')} />
     );

@@ -1,0 +1,30 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/MenuRow';
+import { useObserved } from '../../hooks/useObserved';
+import { useServices } from '../../hooks/useServices';
+
+/** The phone may be off its WiFi, and the way back is in the Router tab. */
+export function WifiChangeRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useObserved(useServices().wifiSettings.change);
+  return (
+    change?.status === 'sent' && (
+      <MenuRow
+        icon="wifi-alert"
+        tone="warning"
+        title={t('router.change.reminder.title')}
+        subtitle={t('router.change.reminder.text')}
+        onPress={() =>
+          navigation.dispatch(
+            CommonActions.navigate('RouterTab', {
+              screen: 'Router',
+              pop: true,
+            }),
+          )
+        }
+      />
+    )
+  );
+}
