@@ -34,6 +34,27 @@ function recordsOf(bytes: Buffer, options: Options) {
   return source.pipe(parser.once('close', () => source.destroy()));
 }
 
+const [QUOTE, CR, LF] = Buffer.from('"\r\n');
+
+/** Far quicker than parsing. A stray quotation mark can hide rows from it. */
+function countRowEnds(bytes: Buffer) {
+  let count = 0;
+  let isQuoted = false;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === QUOTE) {
+      isQuoted = !isQuoted;
+    } else if (byte === CR || (byte === LF && bytes[at - 1] !== CR)) {
+      count += isQuoted ? 0 : 1;
+    }
+  }
+  return count;
+}
+
+const tooManyRows = {
+  message: `The file has more than ${MAX_ROWS} rows, counting empty ones. Split it between two contracts.`,
+};
+
 const knownColumns = (cells: string[]) => cells.filter(columnNamed).length;
 
 /** The row and delimiter that give the most known columns. */
@@ -90,6 +111,9 @@ export async function readCsv(bytes: Buffer, problems: ProblemList) {
   }
   const { headings, delimiter, offset, ...header } = await findHeader(bytes);
   checkHeader(headings, header.row, problems);
+  if (countRowEnds(bytes.subarray(offset)) - 1 > MAX_ROWS) {
+    throw problems.endWith(tooManyRows);
+  }
   const columns = headings.map(columnNamed);
   const width = headings.findLastIndex(name => !BLANK.test(name)) + 1;
 
@@ -111,9 +135,7 @@ export async function readCsv(bytes: Buffer, problems: ProblemList) {
     try {
       for await (const record of parser as AsyncIterable<string[]>) {
         if (++row - header.row > MAX_ROWS) {
-          throw problems.endWith({
-            message: `The file has more than ${MAX_ROWS} rows, counting empty ones. Split it between two contracts.`,
-          });
+          throw problems.endWith(tooManyRows);
         }
         const isHeader = columns.every(
           (column, at) => !column || column === columnNamed(record[at] ?? ''),

@@ -173,6 +173,23 @@ test.each(
   ]);
 });
 
+test.each(['\n', '\r\n', '\r'])(
+  'refuses too many rows ending in %j before it reads one',
+  async end => {
+    const file = FILE + `flawed${end}`.repeat(MAX_ROWS);
+    expect(await problemsOf(file)).toMatchObject([
+      { message: expect.stringContaining(`more than ${MAX_ROWS} rows`) },
+    ]);
+  },
+);
+
+test('line breaks within a cell do not count as rows', async () => {
+  const note = `"${'\n'.repeat(MAX_ROWS / 20)}"`;
+  const rows = Array.from({ length: 21 }, (_, n) => sampleRow(n));
+  const file = csvOf(rows).replaceAll('\n', `,${note}\n`).replace(note, 'note');
+  expect(await rowsOf(file)).toHaveLength(21);
+});
+
 test('stops after many problems', async () => {
   expect(await problemsOf(FILE + 'x\n'.repeat(500))).toHaveLength(MAX_PROBLEMS);
 });
