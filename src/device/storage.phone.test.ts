@@ -1,34 +1,7 @@
 import { NativeModules } from 'react-native';
-
-// The built package is an ES module, which Jest cannot require.
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('../../node_modules/@react-native-async-storage/async-storage/src'),
-);
-
-// The libraries' own JavaScript runs on top of these native halves.
-const secrets = new Map();
-const values = new Map();
-let keychainRefuses = false;
-
-NativeModules.RNKeychainManager = {
-  getConstants: () => ({}),
-  setGenericPasswordForOptions: async (options, username, password) =>
-    !keychainRefuses &&
-    secrets.set(options.service, { username, password, options }),
-  getGenericPasswordForOptions: async ({ service }) =>
-    secrets.get(service) ?? false,
-  resetGenericPasswordForOptions: async ({ service }) =>
-    secrets.delete(service),
-  getAllGenericPasswordServices: async () => [...secrets.keys()],
-};
-NativeModules.RNAsyncStorage = {
-  legacy_getAllKeys: async () => [...values.keys()],
-  legacy_multiGet: async keys => keys.map(key => [key, values.get(key)]),
-  legacy_multiSet: async pairs => pairs.forEach(pair => values.set(...pair)),
-  legacy_multiRemove: async keys => keys.forEach(key => values.delete(key)),
-};
-const { keychain } = require('./keychain');
-const { keyValues } = require('./keyValues');
+import { secrets, values } from './testing/storage';
+import { keychain } from './keychain';
+import { keyValues } from './keyValues';
 
 test('secrets are kept apart, on this device only', async () => {
   await keychain.write('router', 'first');
@@ -46,7 +19,9 @@ test('secrets are kept apart, on this device only', async () => {
 });
 
 test('a secret that was not stored is an error', async () => {
-  keychainRefuses = true;
+  jest
+    .spyOn(NativeModules.RNKeychainManager, 'setGenericPasswordForOptions')
+    .mockResolvedValueOnce(false);
   await expect(keychain.write('router', 'x')).rejects.toThrow('did not store');
 });
 

@@ -10,6 +10,7 @@ export const resetRadios = () =>
   Object.assign(radios, {
     onWifi: true,
     defaultNetwork: 'wifi',
+    address: '192.168.178.20',
     name: 'The "Attic"',
     signalDbm: -58,
     location: 'granted',
@@ -28,7 +29,7 @@ const failure = code => Object.assign(new Error(code), { code });
 let iosConfiguration = {};
 
 function wifiDetails() {
-  const link = { ipAddress: '192.168.178.20', subnet: '255.255.255.0' };
+  const link = { ipAddress: radios.address, subnet: '255.255.255.0' };
   if (android()) {
     return radios.onWifi
       ? { ...link, frequency: 5180, ssid: readableName()?.replaceAll('"', '') }
