@@ -50,6 +50,7 @@ export async function createServices(device: Device, provider: Provider) {
     const stops = [
       services.support.keepConnected(),
       runOnEveryContact(device, [
+        storage.checkAll,
         fixes.resume,
         account.refresh,
         services.help.flush,

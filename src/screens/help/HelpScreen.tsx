@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, SectionList, StyleSheet } from 'react-native';
 import {
@@ -121,6 +122,9 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         stickySectionHeadersEnabled={false}
+        initialNumToRender={7}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         refreshing={refresh.isPending}
         onRefresh={() => refresh.mutate()}
         ListHeaderComponent={filters}
@@ -142,22 +146,25 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
             {section.title}
           </AppText>
         )}
-        renderItem={({ item }) => (
-          <Column style={styles.row}>
-            <MenuRow
-              icon={ICONS[item.category]}
-              title={item.title}
-              subtitle={item.summary}
-              onPress={() =>
-                navigation.navigate('GuidedHelp', { topicId: item.id })
-              }
-            />
-          </Column>
-        )}
+        renderItem={({ item }) => <TopicRow topic={item} />}
       />
     </Screen>
   );
 }
+
+const TopicRow = memo(({ topic }: { topic: HelpTopic }) => {
+  const navigation = useNavigation();
+  return (
+    <Column style={styles.row}>
+      <MenuRow
+        icon={ICONS[topic.category]}
+        title={topic.title}
+        subtitle={topic.summary}
+        onPress={() => navigation.navigate('GuidedHelp', { topicId: topic.id })}
+      />
+    </Column>
+  );
+});
 
 const styles = StyleSheet.create({
   // A virtualised list does not count gaps when it measures its rows.

@@ -8,6 +8,7 @@ import { PageHeading, Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
@@ -30,6 +31,7 @@ export function MeasurementSessionScreen({
   const session = useObserved(measurements.sessions).find(
     ({ id }) => id === sessionId,
   );
+  const cards = useFirstScreenful(session?.rooms ?? [], 1);
   const measuring = useMeasuring(sessionId);
   const askName = useNameDialog();
   const confirm = useConfirm();
@@ -89,7 +91,7 @@ export function MeasurementSessionScreen({
             text={t('optimize.rooms.emptyText')}
           />
         )}
-        {rooms.map(room => (
+        {cards.map(room => (
           <RoomCard
             key={room.id}
             sessionId={sessionId}

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { PageHeading, Screen } from '../../components/Screen';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
@@ -17,7 +18,7 @@ export function OptimizeWifiScreen({
 }: ScreenProps<'OptimizeWifi'>) {
   const { t } = useTranslation();
   const { measurements } = useServices();
-  const sessions = useObserved(measurements.sessions);
+  const sessions = useFirstScreenful(useObserved(measurements.sessions), 5);
   const askName = useNameDialog();
 
   const open = (sessionId: string) =>

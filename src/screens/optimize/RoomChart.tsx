@@ -3,6 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Fill, Row } from '../../components/Layout';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import {
   isSlow,
   measurementsOf,
@@ -28,6 +29,7 @@ const BAR = { y: 3, height: 10, rx: 3 };
  */
 export function RoomChart({ rooms }: { rooms: Room[] }) {
   const { t } = useTranslation();
+  const rows = useFirstScreenful(rooms, 6);
   const topMbps = Math.max(
     SHORTEST_SPEED_SCALE_MBPS,
     ...measurementsOf(rooms).map(({ downMbps }) => downMbps),
@@ -43,7 +45,7 @@ export function RoomChart({ rooms }: { rooms: Room[] }) {
           </Fill>
         ))}
       </Row>
-      {rooms.map(room => (
+      {rows.map(room => (
         <ChartRow key={room.id} room={room} topMbps={topMbps} />
       ))}
       <AppText size="caption" tone="secondary">

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { LoadFailure, StaleNotice } from '../support/StaleNotice';
@@ -11,7 +12,7 @@ import { useValidPromotions } from './useValidPromotions';
 export function PromotionsScreen() {
   const { t } = useTranslation();
   const { promotions } = useServices();
-  const valid = useValidPromotions();
+  const valid = useFirstScreenful(useValidPromotions(), 3);
   const copy = useObserved(promotions.copy);
   const failure = useObserved(promotions.failure);
   const { isFetching, isFetchedAfterMount, refetch } = useQuery({

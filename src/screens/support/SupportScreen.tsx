@@ -55,6 +55,9 @@ function CaseList() {
     >
       <FlatList
         data={cases}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         contentContainerStyle={[pageStyle, styles.list]}
         refreshing={refresh.busy}
         onRefresh={refresh.start}

@@ -39,6 +39,8 @@ export async function openStorage({
   }
   const damagedKeys = createObservable<string[]>([]);
 
+  const unchecked: (() => unknown)[] = [];
+
   function open<T>(definition: StoreDefinition<T>): Store<T> {
     const { key, initial, upgrades = [] } = definition;
     const inOrder = createQueue();
@@ -69,6 +71,7 @@ export async function openStorage({
     }
 
     const loaded = () => (state ??= createObservable(load()));
+    unchecked.push(loaded);
 
     const update = (change: (current: T) => T) =>
       inOrder(async () => {
@@ -97,6 +100,13 @@ export async function openStorage({
 
   return {
     open,
+    /** Checks the stores bit by bit, so that no screen has to wait for its own. */
+    async checkAll() {
+      while (unchecked.length > 0) {
+        await clock.sleep(20);
+        unchecked.shift()?.();
+      }
+    },
     secrets: createSecrets({ keychain, keyValues }),
     damagedKeys: damagedKeys as Observable<string[]>,
     async removeDamaged() {
