@@ -41,6 +41,12 @@ export const LINKED_INSTRUCTIONS = [
   'power_plug_restart',
   'find_router_password',
   'allow_router_access',
+  'change_wifi_by_hand',
+  'guest_wifi_by_hand',
+  'wifi_band_by_hand',
+  'wifi_channel_by_hand',
+  'phone_settings_by_hand',
+  'pair_cordless_phone',
 ] as const;
 export type LinkedInstructionId =
   ProblemCode | (typeof LINKED_INSTRUCTIONS)[number];

@@ -1,17 +1,6 @@
 import { LINKED_INSTRUCTIONS, PROBLEM_CODES } from '../problems';
 import type { HelpContent, HelpNode } from './schema';
 
-/** Where screens send a customer for what the app cannot do itself. */
-const BY_HAND_INSTRUCTIONS = [
-  'change_wifi_by_hand',
-  'guest_wifi_by_hand',
-  'wifi_band_by_hand',
-  'wifi_channel_by_hand',
-  'phone_settings_by_hand',
-  'pair_cordless_phone',
-] as const;
-export type ByHandInstructionId = (typeof BY_HAND_INSTRUCTIONS)[number];
-
 /** What would leave a customer stuck, in words for the content's author. */
 export function findHelpFlaws(content: HelpContent): string[] {
   const { topics, nodes, instructions } = content;
@@ -23,11 +12,7 @@ export function findHelpFlaws(content: HelpContent): string[] {
     yield* findDuplicates('Topic', topics);
     yield* findDuplicates('Node', nodes);
     yield* findDuplicates('Instruction', instructions);
-    for (const id of [
-      ...PROBLEM_CODES,
-      ...LINKED_INSTRUCTIONS,
-      ...BY_HAND_INSTRUCTIONS,
-    ]) {
+    for (const id of [...PROBLEM_CODES, ...LINKED_INSTRUCTIONS]) {
       if (!instructionIds.has(id)) {
         yield `Instruction "${id}" is missing, and the app links to it.`;
       }

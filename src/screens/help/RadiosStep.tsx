@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ProgressRow } from '../../components/ProgressRow';
-import { useRouterAction } from '../../hooks/useRouterAction';
+import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { describeError } from '../../services/describeError';
 import { readRadios, switchRadioOn } from '../../services/help/radios';
 import { isRouterError } from '../../services/router/errors';
@@ -15,7 +15,7 @@ import { type ActionStepProps, DidItWork, SkipAction } from './DidItWork';
 
 export function RadiosStep(onward: ActionStepProps) {
   const { t } = useTranslation();
-  const withRouter = useRouterAction();
+  const withRouter = useRouterWrite();
   const [radios, setRadios] = useState<WifiNetwork[]>([]);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (action: (client: RouterClient) => Promise<WifiNetwork[]>) =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ByHandInstructionId } from '../../../contract/help/verify';
+import type { LinkedInstructionId } from '../../../contract/problems';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -14,7 +14,7 @@ import { isRouterError } from '../../services/router/errors';
 
 interface Props {
   error: Error | null;
-  byHand: ByHandInstructionId;
+  byHand: LinkedInstructionId;
 }
 
 function InstructionLink({ id, label }: { id: string; label: string }) {

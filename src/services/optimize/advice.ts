@@ -1,4 +1,3 @@
-import type { ByHandInstructionId } from '../../../contract/help/verify';
 import type { LinkedInstructionId } from '../../../contract/problems';
 import { type Rating, rateSignal } from '../signal';
 import type { Room, RoomMeasurement } from './sessions';
@@ -17,10 +16,7 @@ export const INSTRUCTION_FOR = {
   change_channel: 'wifi_channel_by_hand',
   compare_at_router: 'slow_internet',
   check_line: null,
-} as const satisfies Record<
-  string,
-  LinkedInstructionId | ByHandInstructionId | null
->;
+} as const satisfies Record<string, LinkedInstructionId | null>;
 
 export type Advice = keyof typeof INSTRUCTION_FOR;
 
