@@ -57,10 +57,11 @@ function render(source: OutageNotice[], now: number) {
     from: Math.max(...started.map(startOf)),
     until: Math.min(...planned.map(startOf)),
     body,
-    headers: {
-      'Content-Type': JSON_TYPE,
-      'Content-Length': body.length,
-      'Cache-Control': 'public, max-age=10',
-    },
+    // Node writes a list of strings faster than an object.
+    headers: [
+      ...['content-type', JSON_TYPE],
+      ...['content-length', String(body.length)],
+      ...['cache-control', 'public, max-age=10'],
+    ],
   };
 }

@@ -6,6 +6,12 @@ import { invalid, sendRefusal } from '../http/refusals';
 const NONCE = /(?:^|&)nonce=([^&]*)/;
 const SIZE = /(?:^|&)size=([^&]*)/;
 
+const HEADERS = [
+  ...['content-type', 'text/plain'],
+  // Compressed on the way, the large reply would fit one small packet.
+  ...['cache-control', 'no-store, no-transform'],
+];
+
 const badNonce = invalid('Use 16 to 64 lower-case hex digits.', 'nonce');
 const badSize = invalid('Use "small" or "large".', 'size');
 
@@ -19,11 +25,6 @@ export const answerProbe: DirectRoute = (response, query) => {
     return sendRefusal(response, badSize);
   }
   const body = probeReply(nonce, size);
-  response.writeHead(200, {
-    'Content-Type': 'text/plain',
-    'Content-Length': body.length,
-    // Compressed on the way, the large reply would fit one small packet.
-    'Cache-Control': 'no-store, no-transform',
-  });
-  response.end(body);
+  response.writeHead(200, [...HEADERS, 'content-length', String(body.length)]);
+  response.end(body, 'latin1');
 };
