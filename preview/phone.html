@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./phone/phone.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root" aria-label="The app"></main>
     <script type="module" src="./phone/main.ts"></script>
   </body>
 </html>

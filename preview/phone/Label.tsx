@@ -23,15 +23,18 @@ export function Label({ label }: { label: PrintedLabel }) {
   };
   return (
     <div className="printed-label">
-      <dl>
+      <div>
         <strong>{label.model}</strong>
-        {Object.entries(lines).map(([name, value]) => (
-          <div key={name}>
-            <dt>{name}</dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
+        <dl>
+          {' '}
+          {Object.entries(lines).map(([name, value]) => (
+            <div key={name}>
+              <dt>{name}</dt>
+              <dd>{value}</dd>
+            </div>
+          ))}
+        </dl>
+      </div>
       <QRCode value={label.code} size={92} quietZone={8} />
     </div>
   );

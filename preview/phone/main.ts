@@ -1,5 +1,10 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 import App from '../../App';
+
+// A browser has no font scale. The accessibility audit imitates one.
+Dimensions.addEventListener('change', ({ window }) => {
+  window.fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
+});
 
 AppRegistry.registerComponent('App', () => App);
 AppRegistry.runApplication('App', { rootTag: document.getElementById('root') });

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type Tone, usePalette } from '../theme';
 
@@ -6,6 +7,7 @@ interface Props extends TextProps {
   tone?: Tone | 'secondary';
   strong?: boolean;
   centered?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function AppText({
@@ -22,6 +24,7 @@ export function AppText({
   return (
     <Text
       role={size === 'heading' || size === 'title' ? 'heading' : undefined}
+      maxFontSizeMultiplier={size === 'heading' ? 1.5 : undefined}
       {...rest}
       style={[
         sizes[size],

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { usePalette } from '../theme';
+import { useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -24,6 +24,7 @@ export function Button({
   disabled,
 }: Props) {
   const { primary, fault, onPrimary } = usePalette();
+  const largeText = useLargeText();
   const { color, ...surface } = {
     filled: { color: onPrimary, backgroundColor: primary.fill },
     outlined: { color: primary.text, borderColor: primary.fill },
@@ -46,7 +47,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} color={color} size={20} />
+        icon && !largeText && <Icon name={icon} color={color} size={20} />
       )}
       <AppText strong centered style={[styles.label, { color }]}>
         {label}

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     borderWidth: 1,
     paddingHorizontal: 14,
+    paddingVertical: 4,
   },
   label: { flexShrink: 1 },
 });

@@ -3,14 +3,19 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useRef,
   useState,
 } from 'react';
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
+  type Text,
 } from 'react-native';
+import { AppText } from './AppText';
 import { Card } from './Card';
 
 /** Resolves with the value given to `close`, or undefined when dismissed. */
@@ -64,12 +69,17 @@ export function DialogHost({ children }: { children: ReactNode }) {
           aria-label={current.title}
           onRequestClose={current.dismiss}
         >
-          <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            onAccessibilityEscape={current.dismiss}
+            style={styles.backdrop}
+          >
             <ScrollView
               contentContainerStyle={styles.middle}
               keyboardShouldPersistTaps="handled"
             >
-              <Card key={current.id} title={current.title} style={styles.card}>
+              <Card key={current.id} style={styles.card}>
+                <DialogTitle title={current.title} />
                 {current.content}
               </Card>
             </ScrollView>
@@ -77,6 +87,22 @@ export function DialogHost({ children }: { children: ReactNode }) {
         </Modal>
       )}
     </DialogContext>
+  );
+}
+
+/** Takes the screen reader's focus, also when one dialog follows another. */
+function DialogTitle({ title }: { title: string }) {
+  const text = useRef<Text>(null);
+  const takeFocus = () => {
+    // In a browser, the focus would leave the dialog's field.
+    if (text.current && Platform.OS !== 'web') {
+      AccessibilityInfo.sendAccessibilityEvent(text.current, 'focus');
+    }
+  };
+  return (
+    <AppText ref={text} accessible size="title" onLayout={takeFocus}>
+      {title}
+    </AppText>
   );
 }
 

@@ -4,6 +4,7 @@ import { usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { useAnnouncement } from './screenReader';
 
 interface Props {
   icon: IconName;
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, text, children }: Props) {
+  useAnnouncement(title);
   return (
     <Column style={styles.state}>
       <View style={styles.icon}>

@@ -7,10 +7,11 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { usePalette } from '../theme';
+import { useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Fill, Row } from './Layout';
+import { useAnnouncement } from './screenReader';
 import { Tappable } from './Tappable';
 
 export interface FieldProps extends TextInputProps {
@@ -31,9 +32,11 @@ export function Field(props: FieldProps) {
     props;
   const { t } = useTranslation();
   const palette = usePalette();
+  const largeText = useLargeText();
   const [revealed, setRevealed] = useState(false);
   const borderColor = error ? palette.fault.fill : palette.outline;
   const note = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap={6}>
       {!hideLabel && (
@@ -45,7 +48,9 @@ export function Field(props: FieldProps) {
         gap={10}
         style={[styles.box, { borderColor, backgroundColor: palette.card }]}
       >
-        {icon && <Icon name={icon} size={20} color={palette.secondaryText} />}
+        {icon && !largeText && (
+          <Icon name={icon} size={20} color={palette.secondaryText} />
+        )}
         <TextInput
           aria-label={label}
           accessibilityHint={note}

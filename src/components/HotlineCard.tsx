@@ -3,8 +3,8 @@ import { useServices } from '../hooks/useServices';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
-import { IconCircle } from './Icon';
-import { Fill, Row } from './Layout';
+import { IconRow } from './IconRow';
+import { Fill } from './Layout';
 import { showToast } from './Toasts';
 
 export function HotlineCard() {
@@ -17,15 +17,14 @@ export function HotlineCard() {
       .catch(() => showToast(t('support.cannotDial', { number }), 'fault'));
   return (
     <Card>
-      <Row gap={14}>
-        <IconCircle name="headset" />
+      <IconRow name="headset">
         <Fill>
           <AppText size="title">{t('support.hotline')}</AppText>
           <AppText size="small" tone="secondary">
             {hours}
           </AppText>
         </Fill>
-      </Row>
+      </IconRow>
       <Button
         kind="outlined"
         icon="phone"

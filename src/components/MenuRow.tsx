@@ -1,8 +1,9 @@
 import { type Tone, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, IconCircle, type IconName } from './Icon';
-import { Fill, Row } from './Layout';
+import { Icon, type IconName } from './Icon';
+import { IconRow } from './IconRow';
+import { Fill } from './Layout';
 
 interface Props {
   icon: IconName;
@@ -16,8 +17,7 @@ export function MenuRow({ icon, title, subtitle, tone, onPress }: Props) {
   const { secondaryText } = usePalette();
   return (
     <Card compact onPress={onPress}>
-      <Row gap={14}>
-        <IconCircle name={icon} tone={tone} />
+      <IconRow name={icon} tone={tone}>
         <Fill>
           <AppText strong>{title}</AppText>
           {subtitle ? (
@@ -27,7 +27,7 @@ export function MenuRow({ icon, title, subtitle, tone, onPress }: Props) {
           ) : null}
         </Fill>
         {onPress && <Icon name="chevron-right" color={secondaryText} />}
-      </Row>
+      </IconRow>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { type Tone, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Fill, Row } from './Layout';
+import { useAnnouncement } from './screenReader';
 
 const ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -23,9 +24,13 @@ interface Props {
 
 export function Notice({ tone = 'primary', title, text, children }: Props) {
   const colors = usePalette()[tone];
+  const isNews = tone !== 'primary' && tone !== 'neutral';
+  useAnnouncement(
+    isNews ? [title, text].filter(Boolean).join('. ') : undefined,
+  );
   return (
     <Column style={[styles.notice, { backgroundColor: colors.tint }]}>
-      <Row top gap={10} role={tone === 'fault' ? 'alert' : 'status'}>
+      <Row top accessible gap={10} role={tone === 'fault' ? 'alert' : 'status'}>
         <Icon name={ICONS[tone]} color={colors.text} size={20} />
         <Fill>
           {title ? (

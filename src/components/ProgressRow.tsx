@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Tone, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconCircle, type IconName } from './Icon';
 import { Fill, Row } from './Layout';
+import { useAnnouncement } from './screenReader';
 
 const MARKS = {
   waiting: { icon: 'dots-horizontal', tone: 'neutral' },
@@ -27,14 +28,14 @@ interface Props {
 export function ProgressRow({ state, title, detail, children }: Props) {
   const { t } = useTranslation();
   const { primary } = usePalette();
+  const label = `${title}: ${t(`common.state.${state}`)}`;
+  // Only a result that arrives while the row is shown is news.
+  const [firstState] = useState(state);
+  const isResult = state !== 'running' && state !== 'waiting';
+  useAnnouncement(isResult && state !== firstState ? label : undefined);
   return (
     <Row top>
-      <View
-        accessible
-        role="img"
-        aria-label={`${title}: ${t(`common.state.${state}`)}`}
-        style={styles.mark}
-      >
+      <View accessible role="img" aria-label={label} style={styles.mark}>
         {state === 'running' ? (
           <ActivityIndicator aria-hidden color={primary.fill} />
         ) : (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../theme';
+import { useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 import { Logo } from './Logo';
@@ -36,7 +36,7 @@ export function TitleBar({ title, onBack, action }: Props) {
         )}
       </View>
       <Row gap={8} style={styles.middle}>
-        <Logo size={26} />
+        {!useLargeText() && <Logo size={26} />}
         <AppText size="title" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </AppText>

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Fill } from './Layout';
@@ -11,6 +11,9 @@ interface Props {
   onChange(value: boolean): void;
   disabled?: boolean;
 }
+
+// In a browser, hiding an element does not keep the keyboard away from it.
+const NOT_FOCUSABLE = Platform.select({ web: { inert: true } });
 
 /** The whole row is the switch, for thumbs and for screen readers. */
 export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
@@ -33,13 +36,11 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
           </AppText>
         ) : null}
       </Fill>
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden {...NOT_FOCUSABLE} style={styles.picture}>
         <Switch
           value={value}
           trackColor={{ false: outline, true: primary.fill }}
           thumbColor="#ffffff"
-          // The browser's switch has its own name for the thumb when on.
-          {...{ activeThumbColor: '#ffffff' }}
         />
       </View>
     </Tappable>

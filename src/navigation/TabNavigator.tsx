@@ -42,6 +42,8 @@ export function TabNavigator() {
         tabBarActiveTintColor: primary.text,
         tabBarInactiveTintColor: secondaryText,
         tabBarLabelStyle: styles.label,
+        // Five labels share the width. On iOS a long press enlarges one.
+        tabBarAllowFontScaling: false,
         tabBarStyle: { height },
       }}
     >

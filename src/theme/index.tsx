@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { provider } from '../config/provider';
 import type { ThemeChoice } from '../services/preferences';
 import { buildPalette } from './palette';
@@ -25,3 +25,9 @@ export function PaletteProvider(props: {
 }
 
 export const usePalette = () => useContext(PaletteContext);
+
+/** Whether the text is so large for this screen that decoration must give way. */
+export function useLargeText() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 250;
+}

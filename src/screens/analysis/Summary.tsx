@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/Icon';
+import { IconRow } from '../../components/IconRow';
 import { Column, Fill, Row } from '../../components/Layout';
 import { OVERALL_LOOK } from '../../components/overallLook';
+import { useAnnouncement } from '../../components/screenReader';
 import { StatusPill } from '../../components/StatusPill';
 import { TextLink } from '../../components/TextLink';
 import { useObserved } from '../../hooks/useObserved';
@@ -34,17 +35,14 @@ export function Summary({ run, onCheckAgain }: Props) {
   const problem = run.cause && describeProblem(run.cause, run, fixes.failed());
   const overall = t(`analysis.overall.${run.overall}`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${overall}. ${title}`);
-  }, [overall, title]);
+  useAnnouncement(`${overall}. ${title}`);
 
   return (
     <>
       {asksPostcode && <PostcodeCard onSaved={onCheckAgain} />}
       <Card>
         <Column role="status">
-          <Row gap={14}>
-            <IconCircle name={icon} tone={tone} size={56} />
+          <IconRow name={icon} tone={tone} size={56}>
             <Fill gap={6}>
               <Row gap={6} style={styles.pills}>
                 <StatusPill label={overall} tone={tone} />
@@ -57,7 +55,7 @@ export function Summary({ run, onCheckAgain }: Props) {
               </Row>
               <AppText size="title">{title}</AppText>
             </Fill>
-          </Row>
+          </IconRow>
           <AppText>{explanation}</AppText>
           {remarksOn(run, problem).map(remark => (
             <AppText key={remark} size="small" tone="secondary">

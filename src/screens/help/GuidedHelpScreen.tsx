@@ -1,16 +1,18 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { HelpContent, HelpTopic } from '../../../contract/help/schema';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/screenReader';
 import { useGuidedHelp } from '../../hooks/useGuidedHelp';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLargeText } from '../../theme';
 import { Answers } from './Answers';
 import { FixStep } from './FixStep';
 import { HelpPicture } from './HelpPicture';
@@ -45,10 +47,9 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
     reopen,
     back,
   } = useGuidedHelp(content, topic);
+  const largeText = useLargeText();
   useHardwareBack(back);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(node.text);
-  }, [node]);
+  useAnnouncement(node.text);
 
   const instruction =
     node.kind === 'instruction' &&
@@ -57,6 +58,13 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
   const [otherwise] = node.answers;
   const context = { topic: topic.title, notes };
   const contactSupport = () => navigation.navigate('ContactSupport', context);
+  const wayOut = (
+    <Button
+      kind="plain"
+      label={t('help.stillNotWorking')}
+      onPress={contactSupport}
+    />
+  );
 
   return (
     // The key starts each step at the top, with none of the last one's state.
@@ -64,13 +72,7 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
       key={node.id}
       title={t('help.guided')}
       onBack={back ?? navigation.goBack}
-      footer={
-        <Button
-          kind="plain"
-          label={t('help.stillNotWorking')}
-          onPress={contactSupport}
-        />
-      }
+      footer={!largeText && wayOut}
     >
       {skipped.length > 0 && (
         <SkippedQuestions steps={skipped} onReopen={reopen} />
@@ -122,6 +124,7 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
       {topic.category === 'phone' && node.answers.length > 0 && (
         <Notice tone="warning" text={t('help.emergency')} />
       )}
+      {largeText && wayOut}
     </Screen>
   );
 }

@@ -23,7 +23,14 @@ export function BigNumbers({ numbers }: { numbers: string[] }) {
   return (
     <Column gap={4} style={[styles.box, { backgroundColor }]}>
       {numbers.map(number => (
-        <AppText key={number} strong centered selectable style={styles.number}>
+        <AppText
+          key={number}
+          strong
+          centered
+          selectable
+          maxFontSizeMultiplier={1.3}
+          style={styles.number}
+        >
           {number}
         </AppText>
       ))}

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconCircle, type IconName } from '../../components/Icon';
-import { Fill, Row } from '../../components/Layout';
+import type { IconName } from '../../components/Icon';
+import { IconRow } from '../../components/IconRow';
+import { Fill } from '../../components/Layout';
+import { useAnnouncement } from '../../components/screenReader';
 import type { Stage } from '../../services/landline/types';
 import type { Tone } from '../../theme';
 
@@ -23,17 +24,14 @@ interface Props {
 /** Says where the activation stands, above the way forward. */
 export function StageCard({ icon, tone, title, text, children }: Props) {
   // Stages change by themselves, which a screen reader would not notice.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Card>
-      <Row gap={14}>
-        <IconCircle name={icon} tone={tone} />
+      <IconRow name={icon} tone={tone}>
         <Fill>
           <AppText size="title">{title}</AppText>
         </Fill>
-      </Row>
+      </IconRow>
       {text ? <AppText>{text}</AppText> : null}
       {children}
     </Card>

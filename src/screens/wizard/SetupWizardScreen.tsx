@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/screenReader';
 import { useWizard } from '../../hooks/useWizard';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Label } from '../../services/wizard/label';
@@ -18,8 +19,6 @@ export function SetupWizardScreen({ navigation }: ScreenProps<'SetupWizard'>) {
   const { t } = useTranslation();
   const [progress, dispatch] = useWizard();
   const { step, label } = progress;
-  const number = STEPS.indexOf(step) + 1;
-  const position = t('wizard.progress', { number, total: STEPS.length });
   const next = (findings?: Findings) =>
     dispatch({ type: 'next', from: step, findings });
   const note = (read: Label) => dispatch({ type: 'label_read', label: read });
@@ -27,12 +26,7 @@ export function SetupWizardScreen({ navigation }: ScreenProps<'SetupWizard'>) {
   return (
     // The key starts each step at the top of the page.
     <Screen key={step} title={t('wizard.title')}>
-      <Column gap={6}>
-        <AppText size="small" tone="secondary">
-          {position}
-        </AppText>
-        <ProgressBar label={position} fraction={number / STEPS.length} />
-      </Column>
+      <Position number={STEPS.indexOf(step) + 1} />
       {step === 'label' && (
         <LabelStep label={label} onRead={note} onDone={() => next()} />
       )}
@@ -66,5 +60,19 @@ export function SetupWizardScreen({ navigation }: ScreenProps<'SetupWizard'>) {
         />
       )}
     </Screen>
+  );
+}
+
+function Position({ number }: { number: number }) {
+  const { t } = useTranslation();
+  const position = t('wizard.progress', { number, total: STEPS.length });
+  useAnnouncement(position);
+  return (
+    <Column gap={6}>
+      <AppText aria-hidden size="small" tone="secondary">
+        {position}
+      </AppText>
+      <ProgressBar label={position} fraction={number / STEPS.length} />
+    </Column>
   );
 }
