@@ -73,7 +73,10 @@ export function createNetworkLab() {
     child.stdout.on('data', chunk => (output += chunk));
     child.stderr.on('data', chunk => (output += chunk));
     const ended = once(child, 'close').then(() => output);
-    const stop = () => (child.kill('SIGKILL'), ended);
+    const stop = () => {
+      child.kill('SIGKILL');
+      return ended;
+    };
     daemons.add(stop);
     return { ended, stop };
   }
