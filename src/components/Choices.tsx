@@ -17,7 +17,7 @@ interface Props<Value> {
 export function Choices<Value>(props: Props<Value>) {
   const { primary, onPrimary, card, border, text } = usePalette();
   return (
-    <Row role="radiogroup" aria-label={props.label} gap={8} style={styles.row}>
+    <Row role="radiogroup" aria-label={props.label} gap={6} style={styles.row}>
       {props.options.map(option => {
         const chosen = option.value === props.value;
         const color = chosen ? onPrimary : text;
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     gap: 4,
     borderRadius: 22,
     borderWidth: 1,
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
     paddingVertical: 4,
   },
   label: { flexShrink: 1 },

@@ -18,13 +18,21 @@ interface Props {
   tone?: Tone;
   title?: string;
   text: string;
+  /** Standing advice, which is not read out when it appears. */
+  quiet?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'primary', title, text, children }: Props) {
+export function Notice({
+  tone = 'primary',
+  title,
+  text,
+  quiet,
+  children,
+}: Props) {
   const colors = usePalette()[tone];
-  const isNews = tone !== 'primary' && tone !== 'neutral';
+  const isNews = !quiet && tone !== 'primary' && tone !== 'neutral';
   useAnnouncement(
     isNews ? [title, text].filter(Boolean).join('. ') : undefined,
   );

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
-import { usePalette } from '../../theme';
+import { useLargeText, usePalette } from '../../theme';
 
 const METHODS = ['email', 'passkey'] as const;
 export type Method = (typeof METHODS)[number];
@@ -17,12 +17,17 @@ interface Props {
 export function MethodSwitch({ value, onChange }: Props) {
   const { t } = useTranslation();
   const { primary, onPrimary, neutral } = usePalette();
+  const largeText = useLargeText();
   return (
     <Row
       role="radiogroup"
       aria-label={t('account.method.label')}
       gap={0}
-      style={[styles.track, { backgroundColor: neutral.tint }]}
+      style={[
+        styles.track,
+        largeText && styles.stacked,
+        { backgroundColor: neutral.tint },
+      ]}
     >
       {METHODS.map(method => {
         const chosen = method === value;
@@ -33,7 +38,11 @@ export function MethodSwitch({ value, onChange }: Props) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(method)}
-            style={[styles.half, chosen && { backgroundColor: primary.fill }]}
+            style={[
+              styles.option,
+              !largeText && styles.half,
+              chosen && { backgroundColor: primary.fill },
+            ]}
           >
             {chosen && <Icon name="check" size={16} color={color} />}
             <AppText size="small" strong style={[styles.label, { color }]}>
@@ -48,8 +57,9 @@ export function MethodSwitch({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   track: { borderRadius: 12, padding: 4, alignItems: 'stretch' },
-  half: {
-    flex: 1,
+  stacked: { flexDirection: 'column' },
+  half: { flex: 1 },
+  option: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,6 +10,7 @@ import { pageStyle } from '../../components/Screen';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLargeText } from '../../theme';
 import { SignInSteps } from './SignInSteps';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
@@ -21,6 +22,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     account.welcomeSeen.set(true).catch(() => undefined);
     navigation.replace('Tabs');
   }, [account, navigation]);
+  const largeText = useLargeText();
+  const guestWay = (
+    <Column gap={8}>
+      <Button
+        kind="outlined"
+        label={t('account.welcome.guest')}
+        onPress={enter}
+      />
+      <AppText size="caption" tone="secondary" centered>
+        {t('account.welcome.guestLine')}
+      </AppText>
+    </Column>
+  );
 
   return (
     <SafeAreaView style={styles.fill}>
@@ -40,20 +54,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               </AppText>
             </Column>
           </Column>
+          {isGuest && largeText && guestWay}
           <SignInSteps onDone={enter} />
         </ScrollView>
       </KeyboardAvoidingView>
-      {isGuest && (
-        <Column style={[pageStyle, styles.guest]}>
-          <Button
-            kind="outlined"
-            label={t('account.welcome.guest')}
-            onPress={enter}
-          />
-          <AppText size="caption" tone="secondary" centered>
-            {t('account.welcome.guestLine')}
-          </AppText>
-        </Column>
+      {isGuest && !largeText && (
+        <Column style={[pageStyle, styles.guest]}>{guestWay}</Column>
       )}
     </SafeAreaView>
   );
@@ -63,5 +69,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, justifyContent: 'center' },
   brand: { alignItems: 'center' },
-  guest: { gap: 8, paddingTop: 8, paddingBottom: 12 },
+  guest: { paddingTop: 8, paddingBottom: 12 },
 });

@@ -122,7 +122,7 @@ function GuidedTopic(props: { content: HelpContent; topic: HelpTopic }) {
         <LandlineHelpCard query={landlineQuery} />
       )}
       {topic.category === 'phone' && node.answers.length > 0 && (
-        <Notice tone="warning" text={t('help.emergency')} />
+        <Notice quiet tone="warning" text={t('help.emergency')} />
       )}
       {largeText && wayOut}
     </Screen>

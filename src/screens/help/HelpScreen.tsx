@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import {
   HELP_CATEGORIES,
   type HelpCategory,
@@ -72,23 +72,15 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         value={query}
         onChangeText={setQuery}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.toEdges}
-        contentContainerStyle={styles.pills}
-      >
-        <Choices
-          label={t('help.category')}
-          value={category}
-          onChange={setCategory}
-          options={[null, ...HELP_CATEGORIES].map(value => ({
-            value,
-            label: t(`help.categories.${value ?? 'all'}`),
-          }))}
-        />
-      </ScrollView>
+      <Choices
+        label={t('help.category')}
+        value={category}
+        onChange={setCategory}
+        options={[null, ...HELP_CATEGORIES].map(value => ({
+          value,
+          label: t(`help.categories.${value ?? 'all'}`),
+        }))}
+      />
       {showsLandline && <LandlineHelpCard query={landlineQuery} />}
     </Column>
   );
@@ -169,8 +161,6 @@ const TopicRow = memo(({ topic }: { topic: HelpTopic }) => {
 const styles = StyleSheet.create({
   // A virtualised list does not count gaps when it measures its rows.
   list: { gap: 0 },
-  toEdges: { marginHorizontal: -20 },
-  pills: { paddingHorizontal: 20 },
   row: { paddingTop: 12 },
   spaced: { paddingTop: 20 },
 });

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
+import { useLargeText } from '../../theme';
 
 const TILES = [
   { route: 'SetupWizard', icon: 'auto-fix' },
@@ -16,6 +17,7 @@ const TILES = [
 export function Tiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   return (
     <Card title={t('home.tiles.title')}>
       <Row top gap={8} style={styles.row}>
@@ -23,10 +25,15 @@ export function Tiles() {
           <Tappable
             key={route}
             onPress={() => navigation.navigate(route)}
-            style={styles.tile}
+            style={largeText ? styles.wideTile : styles.tile}
           >
             <IconCircle name={icon} />
-            <AppText size="small" strong centered>
+            <AppText
+              size="small"
+              strong
+              centered={!largeText}
+              style={largeText && styles.wideLabel}
+            >
               {t(`home.tiles.${route}`)}
             </AppText>
           </Tappable>
@@ -39,4 +46,11 @@ export function Tiles() {
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   tile: { flexGrow: 1, flexBasis: 72, alignItems: 'center', gap: 8 },
+  wideTile: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  wideLabel: { flex: 1 },
 });

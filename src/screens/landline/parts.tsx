@@ -67,6 +67,7 @@ export function EmergencyNotice({ line }: { line: 'working' | 'down' }) {
   const { t } = useTranslation();
   return (
     <Notice
+      quiet
       tone="warning"
       title={t('landline.emergency.title')}
       text={t(`landline.emergency.${line}`)}

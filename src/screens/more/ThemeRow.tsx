@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
-import { IconCircle } from '../../components/Icon';
-import { Fill, Row } from '../../components/Layout';
+import { IconRow } from '../../components/IconRow';
+import { Fill } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
@@ -15,12 +15,11 @@ export function ThemeRow() {
   const chooseTheme = useAction(theme.set);
   return (
     <Card compact>
-      <Row gap={14}>
-        <IconCircle name="theme-light-dark" />
+      <IconRow name="theme-light-dark">
         <Fill>
           <AppText strong>{t('more.theme.title')}</AppText>
         </Fill>
-      </Row>
+      </IconRow>
       <Choices
         label={t('more.theme.title')}
         options={THEME_CHOICES.map(value => ({

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Fill, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { RoundButton } from '../../components/RoundButton';
+import { useAnnouncement } from '../../components/screenReader';
 import { StatusPill } from '../../components/StatusPill';
 import { TextLink } from '../../components/TextLink';
 import { useAction } from '../../hooks/useAction';
@@ -36,6 +37,12 @@ export function RoomCard({ sessionId, room, results, measuring }: Props) {
   const isCurrent = measuring.variables === id;
   const busy = isCurrent && measuring.isPending;
   const error = isCurrent ? measuring.error : null;
+
+  useAnnouncement(
+    isCurrent && measuring.isSuccess && measurement
+      ? `${name}: ${verdictOf(measurement).label}`
+      : undefined,
+  );
 
   const remove = useAction(async () => {
     const confirmed =

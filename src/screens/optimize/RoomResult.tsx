@@ -65,6 +65,7 @@ function RoomAdvice({ measurement, all }: Props) {
   const weakness = hasWeakSignal(measurement) ? 'weakSignal' : 'slow';
   return (
     <Notice
+      quiet
       tone="warning"
       title={t(`optimize.advice.${weakness}`)}
       text={advice.map(id => t(`optimize.advice.${id}`)).join('\n\n')}

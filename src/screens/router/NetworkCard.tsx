@@ -25,7 +25,7 @@ import {
   type Radio,
 } from '../../services/wifiSettings/networks';
 import type { NetworkEdit } from '../../services/wifiSettings/wifiSettings';
-import { usePalette } from '../../theme';
+import { useLargeText, usePalette } from '../../theme';
 import { bandName, describeEdit } from './describeEdit';
 import { announceFailure, WriteFailure } from './Trouble';
 
@@ -137,7 +137,9 @@ function Heading(props: {
   const bands = network.radios.filter(radio => radio.enabled).map(bandName);
   return (
     <Tappable aria-expanded={expanded} onPress={onPress} style={styles.row}>
-      <IconCircle name={bands.length > 0 ? 'wifi' : 'wifi-off'} />
+      {!useLargeText() && (
+        <IconCircle name={bands.length > 0 ? 'wifi' : 'wifi-off'} />
+      )}
       <Fill>
         <AppText strong>{network.ssid}</AppText>
         <AppText size="small" tone="secondary">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,6 +8,10 @@ import { EmptyState, Loading } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { pageStyle, Screen } from '../../components/Screen';
+import {
+  useAnnouncement,
+  useScreenReader,
+} from '../../components/screenReader';
 import { useCase } from '../../hooks/useCase';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
@@ -35,6 +39,9 @@ function Thread({ caseId }: { caseId: string }) {
   const list = useRef<FlatList<MessageView>>(null);
   const thread = useCase(caseId);
   const { shown, messages, failure, fetchedAt, refresh, older } = thread;
+  // Screen readers step and scroll the wrong way through an inverted list.
+  const screenReader = useScreenReader();
+  useAnnouncedReply(messages[0]);
   const stale = <StaleNotice {...{ failure, fetchedAt, refresh }} />;
 
   if (!shown) {
@@ -101,13 +108,17 @@ function Thread({ caseId }: { caseId: string }) {
       {/* Inverted, so that it opens at the newest message and draws no more. */}
       <FlatList
         ref={list}
-        inverted
+        inverted={!screenReader}
         data={messages}
         keyExtractor={({ from, id }) => `${from}/${id}`}
         renderItem={({ item }) => <MessageBubble {...item} />}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageStyle, styles.list]}
+        contentContainerStyle={[
+          pageStyle,
+          styles.list,
+          !screenReader && styles.inverted,
+        ]}
         ListHeaderComponent={
           afterMessages ? (
             <Column style={styles.after}>{afterMessages}</Column>
@@ -117,6 +128,14 @@ function Thread({ caseId }: { caseId: string }) {
         onEndReached={() => older.isPending || failure || older.mutate()}
       />
     </Screen>
+  );
+}
+
+/** Speaks support's newest message, unless it was there on opening. */
+function useAnnouncedReply(newest: MessageView | undefined) {
+  const [seen] = useState(newest?.id);
+  useAnnouncement(
+    newest?.from === 'agent' && newest.id !== seen ? newest.body : undefined,
   );
 }
 
@@ -146,6 +165,7 @@ function ClosedNote({ caseId, topic }: { caseId: string; topic: string }) {
 
 const styles = StyleSheet.create({
   // The list does not measure gaps, so each row brings its own space.
-  list: { gap: 0, flexGrow: 1, justifyContent: 'flex-end' },
+  list: { gap: 0 },
+  inverted: { flexGrow: 1, justifyContent: 'flex-end' },
   after: { paddingTop: 12 },
 });

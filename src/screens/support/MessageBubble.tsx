@@ -19,7 +19,7 @@ function Bubble({ id, from, body, sentAt, pending, refusal }: MessageView) {
       : [styles.agent, { backgroundColor: card, borderColor: border }];
   return (
     <Column gap={6} style={styles.row}>
-      <Column gap={4} style={[styles.bubble, look]}>
+      <Column accessible gap={4} style={[styles.bubble, look]}>
         <AppText selectable>{body}</AppText>
         {pending ? (
           <Row gap={4}>

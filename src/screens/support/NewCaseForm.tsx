@@ -9,6 +9,7 @@ import { HotlineCard } from '../../components/HotlineCard';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/screenReader';
 import { useCaseForm } from '../../hooks/useCaseForm';
 import type { SupportContext } from '../../navigation/routes';
 import { describeError } from '../../services/describeError';
@@ -78,6 +79,7 @@ function TopicChoice(props: { control: Control<CaseForm>; first: string }) {
     control: props.control,
     name: 'topic',
   });
+  useAnnouncement(fieldState.error?.message);
   const usual: string[] = TOPICS.map(topic => t(`support.topics.${topic}`));
   const topics =
     props.first && !usual.includes(props.first)
