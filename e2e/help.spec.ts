@@ -122,16 +122,19 @@ test('a fix that has just failed is not offered again', async ({
   page,
   home,
 }) => {
-  await home.setFaults(['large_transfers_stall']);
+  home.setSwitches({ stubborn: true });
+  await home.setFaults(['no_session']);
   await checkConnection(page);
   await tap(page, 'Fix automatically', 'Reconnect now');
   await page
     .getByLabel('Router password', { exact: true })
     .fill(home.router.state.login.password);
   await tap(page, 'Continue');
-  await expect(text(page, 'That did not help.')).toBeVisible();
+  // The reconnect waits 30 s for a session.
+  await expect(text(page, 'That did not help.')).toBeVisible({
+    timeout: 60_000,
+  });
 
-  await home.setFaults(['no_session']);
   await page.reload();
   await checkConnection(page);
   await openTopic(page, 'No internet at all');

@@ -41,7 +41,6 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const [category, setCategory] = useState<HelpCategory | null>(null);
   const search = useMemo(() => createTopicSearch(topics), [topics]);
   const showsLandline = category === 'phone' && !query.trim();
-  const landlineQuery = useLandlineReading(showsLandline);
   const refresh = useMutation({
     mutationFn: help.refresh,
     onSuccess: updated =>
@@ -81,7 +80,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
           label: t(`help.categories.${value ?? 'all'}`),
         }))}
       />
-      {showsLandline && <LandlineHelpCard query={landlineQuery} />}
+      {showsLandline && <Landline />}
     </Column>
   );
 
@@ -143,6 +142,9 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
     </Screen>
   );
 }
+
+/** Apart from the list, which need not render again when the focus changes. */
+const Landline = () => <LandlineHelpCard query={useLandlineReading()} />;
 
 const TopicRow = memo(({ topic }: { topic: HelpTopic }) => {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
 import { isSlow } from '../../services/optimize/advice';
 import type { RoomMeasurement } from '../../services/optimize/sessions';
 import type { Rating } from '../../services/signal';
@@ -18,7 +19,7 @@ export const describeSignal = ({ rssiDbm, estimated }: RoomMeasurement) =>
       });
 
 export const describeSpeed = ({ downMbps }: RoomMeasurement) =>
-  t('optimize.result.mbps', { mbps: downMbps });
+  t('optimize.result.mbps', { mbps: formatNumber(downMbps) });
 
 /** A strong signal with a slow download must not read as plain "Good". */
 export function verdictOf(measurement: RoomMeasurement) {
