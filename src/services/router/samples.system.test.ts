@@ -210,6 +210,7 @@ async function requestsOfEveryMethod(state) {
     getWifiNetworks: [],
     getWifiPassword: [1],
     getPhoneLink: ['127.0.178.20'],
+    getPhoneSignal: [],
     setWifi: [1, { enabled: false }],
     setGuest: [{ enabled: true, ssid: 'Guests', password: 'for-our-guests' }],
     getPhoneAccounts: [],
