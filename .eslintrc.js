@@ -50,6 +50,7 @@ const banImports = (files, patterns) => ({
   },
 });
 
+const insideText = 'JSXElement[openingElement.name.name=/^(AppText|Label)$/] *';
 const missingOnPhones = 'React Native lacks this, or has only a part of it.';
 
 module.exports = {
@@ -105,6 +106,18 @@ module.exports = {
             property,
             message: missingOnPhones,
           })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: [
+              ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > :matches(Literal[value=/^/], TemplateLiteral)',
+              'JSXText[value=/\\S|^ +$/]',
+            ]
+              .map(text => `${text}:not(${insideText})`)
+              .join(),
+            message: 'A phone draws text only inside AppText.',
+          },
         ],
       },
     },

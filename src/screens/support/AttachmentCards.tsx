@@ -59,7 +59,7 @@ export function AttachmentCards(props: Props) {
               <AppText key={index} size="small" selectable>
                 {note}
               </AppText>
-            ))}{' '}
+            ))}
           </Column>
           <AppText size="caption" tone="secondary">
             {t('support.attachment.notesAlways')}

@@ -151,7 +151,7 @@ function ClosedNote({ caseId, topic }: { caseId: string; topic: string }) {
       </AppText>
       {draft !== undefined && (
         <AppText size="small" selectable numberOfLines={6}>
-          {t('support.message.leftOver', { text: draft })}{' '}
+          {t('support.message.leftOver', { text: draft })}
         </AppText>
       )}
       <Button
