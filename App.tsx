@@ -4,7 +4,6 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { device } from './src/device';
 import { useObserved } from './src/hooks/useObserved';
 import { ServicesContext } from './src/hooks/useServices';
 import { i18n } from './src/i18n';
+import { TranslationProvider } from './src/i18n/useTranslation';
 import { Navigation } from './src/navigation/Navigation';
 import { StartFailedScreen } from './src/screens/home/StartFailedScreen';
 import { createServices, type Services } from './src/services';
@@ -32,11 +32,11 @@ export default function App() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider>
           <QueryClientProvider client={queryClient}>
             <Start />
           </QueryClientProvider>
-        </I18nextProvider>
+        </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -134,6 +134,9 @@ test('a fix that has just failed is not offered again', async ({
   await expect(text(page, 'That did not help.')).toBeVisible({
     timeout: 60_000,
   });
+  // This tab was built at launch, long before the fix.
+  await page.getByRole('tab', { name: 'Support' }).click();
+  await expect(text(page, 'Tried without success: Reconnect')).toBeVisible();
 
   await page.reload();
   await checkConnection(page);

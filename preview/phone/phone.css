@@ -26,7 +26,9 @@ div > :is(input:not([type='checkbox']), textarea):focus-visible {
   outline: none;
 }
 
-div:has(> :is(input:not([type='checkbox']), textarea):focus-visible) {
+div:focus-within:has(
+    > :is(input:not([type='checkbox']), textarea):focus-visible
+  ) {
   outline: 2px solid light-dark(#1a73e8, #4a9eff);
   outline-offset: -1px;
 }

@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type Tone, usePalette } from '../theme';
+import { themedStyles, type Tone } from '../theme';
 
 interface Props extends TextProps {
   size?: keyof typeof sizes;
-  tone?: Tone | 'secondary';
+  tone?: Tone | 'secondary' | 'onPrimary';
   strong?: boolean;
   centered?: boolean;
   ref?: Ref<Text>;
@@ -18,9 +18,7 @@ export function AppText({
   style,
   ...rest
 }: Props) {
-  const palette = usePalette();
-  const plain = tone === 'secondary' ? palette.secondaryText : palette.text;
-  const color = tone && tone !== 'secondary' ? palette[tone].text : plain;
+  const colors = useColors();
   return (
     <Text
       role={size === 'heading' || size === 'title' ? 'heading' : undefined}
@@ -28,7 +26,7 @@ export function AppText({
       {...rest}
       style={[
         sizes[size],
-        { color },
+        colors[tone ?? 'plain'],
         strong && styles.strong,
         centered && styles.centered,
         style,
@@ -44,6 +42,17 @@ const sizes = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
 });
+
+const useColors = themedStyles(palette => ({
+  plain: { color: palette.text },
+  secondary: { color: palette.secondaryText },
+  onPrimary: { color: palette.onPrimary },
+  primary: { color: palette.primary.text },
+  good: { color: palette.good.text },
+  warning: { color: palette.warning.text },
+  fault: { color: palette.fault.text },
+  neutral: { color: palette.neutral.text },
+}));
 
 const styles = StyleSheet.create({
   strong: { fontWeight: '600' },

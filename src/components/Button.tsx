@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useLargeText, usePalette } from '../theme';
+import { ActivityIndicator } from 'react-native';
+import { themedStyles, useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -14,6 +14,13 @@ interface Props {
   disabled?: boolean;
 }
 
+const TONES = {
+  filled: 'onPrimary',
+  outlined: 'primary',
+  plain: 'primary',
+  danger: 'fault',
+} as const;
+
 export function Button({
   label,
   onPress,
@@ -23,40 +30,32 @@ export function Button({
   busy,
   disabled,
 }: Props) {
-  const { primary, fault, onPrimary } = usePalette();
+  const palette = usePalette();
+  const styles = useStyles();
   const largeText = useLargeText();
-  const { color, ...surface } = {
-    filled: { color: onPrimary, backgroundColor: primary.fill },
-    outlined: { color: primary.text, borderColor: primary.fill },
-    plain: { color: primary.text },
-    danger: { color: fault.text, borderColor: fault.fill },
-  }[kind];
+  const tone = TONES[kind];
+  const color = tone === 'onPrimary' ? palette[tone] : palette[tone].text;
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        kind === 'plain' && styles.plain,
-        large && styles.large,
-        surface,
-      ]}
+      style={[styles.button, styles[kind], large && styles.large]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && !largeText && <Icon name={icon} color={color} size={20} />
       )}
-      <AppText strong centered style={[styles.label, { color }]}>
+      <AppText strong centered tone={tone} style={styles.label}>
         {label}
       </AppText>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ primary, fault }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,7 +67,10 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     paddingHorizontal: 16,
   },
+  filled: { backgroundColor: primary.fill },
+  outlined: { borderColor: primary.fill },
+  danger: { borderColor: fault.fill },
   plain: { paddingVertical: 8 },
   large: { paddingVertical: 18 },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { usePalette } from '../theme';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -14,12 +14,8 @@ interface Props {
 }
 
 export function Card({ title, compact, onPress, style, children }: Props) {
-  const look = [
-    styles.card,
-    compact && styles.compact,
-    { backgroundColor: usePalette().card },
-    style,
-  ];
+  const styles = useStyles();
+  const look = [styles.card, compact && styles.compact, style];
   const content = (
     <>
       {title !== undefined && <AppText size="title">{title}</AppText>}
@@ -35,12 +31,13 @@ export function Card({ title, compact, onPress, style, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   card: {
+    backgroundColor: palette.card,
     borderRadius: 16,
     padding: 20,
     gap: 14,
     boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)',
   },
   compact: { borderRadius: 12, padding: 16, gap: 8 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Check, CHECK_CODES } from '../../contract/analysis';
+import { useTranslation } from '../i18n/useTranslation';
 import { Column } from './Layout';
 import { ProgressRow, type ProgressState } from './ProgressRow';
 

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { usePalette } from '../theme';
+import { themedStyles, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -15,27 +14,27 @@ interface Props<Value> {
 
 /** A wrapping row of pills, of which one is chosen. */
 export function Choices<Value>(props: Props<Value>) {
-  const { primary, onPrimary, card, border, text } = usePalette();
+  const { onPrimary } = usePalette();
+  const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={props.label} gap={6} style={styles.row}>
       {props.options.map(option => {
         const chosen = option.value === props.value;
-        const color = chosen ? onPrimary : text;
         return (
           <Tappable
             key={option.label}
             role="radio"
             aria-checked={chosen}
             onPress={() => props.onChange(option.value)}
-            style={[
-              styles.pill,
-              chosen
-                ? { backgroundColor: primary.fill, borderColor: primary.fill }
-                : { backgroundColor: card, borderColor: border },
-            ]}
+            style={[styles.pill, chosen && styles.chosen]}
           >
-            {chosen && <Icon name="check" size={16} color={color} />}
-            <AppText size="small" strong style={[styles.label, { color }]}>
+            {chosen && <Icon name="check" size={16} color={onPrimary} />}
+            <AppText
+              size="small"
+              strong
+              tone={chosen ? 'onPrimary' : undefined}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Tappable>
@@ -45,7 +44,7 @@ export function Choices<Value>(props: Props<Value>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ primary, card, border }) => ({
   row: { flexWrap: 'wrap' },
   pill: {
     flexDirection: 'row',
@@ -57,6 +56,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     paddingHorizontal: 11,
     paddingVertical: 4,
+    backgroundColor: card,
+    borderColor: border,
   },
+  chosen: { backgroundColor: primary.fill, borderColor: primary.fill },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,12 +1,12 @@
-import { type Ref, useState } from 'react';
+import { memo, type Ref, useState } from 'react';
 import {
   type Control,
   type FieldPath,
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -101,8 +101,7 @@ export function Field(props: FieldProps) {
   );
 }
 
-/** A Field bound to a form, which supplies its value and error. */
-export function FormField<Values extends FieldValues>({
+function BoundField<Values extends FieldValues>({
   control,
   name,
   ...rest
@@ -119,6 +118,9 @@ export function FormField<Values extends FieldValues>({
     />
   );
 }
+
+/** A Field bound to a form, which supplies its value and error. */
+export const FormField = memo(BoundField) as typeof BoundField;
 
 const styles = StyleSheet.create({
   box: { borderRadius: 12, borderWidth: 1, paddingHorizontal: 14 },

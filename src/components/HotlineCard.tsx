@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -7,7 +8,7 @@ import { IconRow } from './IconRow';
 import { Fill } from './Layout';
 import { showToast } from './Toasts';
 
-export function HotlineCard() {
+export const HotlineCard = memo(() => {
   const { t } = useTranslation();
   const { provider, device } = useServices();
   const { number, hours } = provider.hotline;
@@ -33,4 +34,4 @@ export function HotlineCard() {
       />
     </Card>
   );
-}
+});

@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import type { WifiCredentials } from '../services/ports/wifi';
 import {
   joinWifi,

@@ -1,11 +1,12 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
 import { provider } from '../config/provider';
 
-export function Logo({ size }: { size: number }) {
-  return (
-    <View aria-hidden>
-      <SvgXml xml={provider.logoSvg} width={size} height={size} />
-    </View>
-  );
-}
+const drawing = parse(provider.logoSvg);
+
+export const Logo = memo(({ size }: { size: number }) => (
+  <View aria-hidden>
+    <SvgAst ast={drawing} override={{ width: size, height: size }} />
+  </View>
+));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Tone, usePalette } from '../theme';
+import { type Tone, usePalette, useTints } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Fill, Row } from './Layout';
@@ -37,7 +37,7 @@ export function Notice({
     isNews ? [title, text].filter(Boolean).join('. ') : undefined,
   );
   return (
-    <Column style={[styles.notice, { backgroundColor: colors.tint }]}>
+    <Column style={[styles.notice, useTints()[tone]]}>
       <Row top accessible gap={10} role={tone === 'fault' ? 'alert' : 'status'}>
         <Icon name={ICONS[tone]} color={colors.text} size={20} />
         <Fill>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { type Tone, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconCircle, type IconName } from './Icon';

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSecondsUntil } from '../hooks/useNow';
 import { useObserved } from '../hooks/useObserved';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { describeError } from '../services/describeError';
 import { isRouterError } from '../services/router/errors';
 import type { RouterClient } from '../services/router/types';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { describeError } from '../services/describeError';
 import { isRouterError } from '../services/router/errors';
 import { Button } from './Button';

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { type Tone, usePalette } from '../theme';
+import { type Tone, useTints } from '../theme';
 import { AppText } from './AppText';
 
 export function StatusPill({ label, tone }: { label: string; tone: Tone }) {
-  const { tint } = usePalette()[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tint }]}>
+    <View style={[styles.pill, useTints()[tone]]}>
       <AppText size="caption" strong tone={tone}>
         {label}
       </AppText>

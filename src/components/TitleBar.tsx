@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLargeText, usePalette } from '../theme';
+import { useTranslation } from '../i18n/useTranslation';
+import { themedStyles, useLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 import { Logo } from './Logo';
@@ -13,18 +14,12 @@ interface Props {
   action?: RoundAction;
 }
 
-export function TitleBar({ title, onBack, action }: Props) {
+export const TitleBar = memo(({ title, onBack, action }: Props) => {
   const { t } = useTranslation();
-  const { bar, border } = usePalette();
+  const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + 6;
   return (
-    <Row
-      gap={8}
-      style={[
-        styles.bar,
-        { backgroundColor: bar, borderBottomColor: border, paddingTop },
-      ]}
-    >
+    <Row gap={8} style={[styles.bar, { paddingTop }]}>
       <View style={styles.side}>
         {onBack && (
           <RoundButton
@@ -44,10 +39,12 @@ export function TitleBar({ title, onBack, action }: Props) {
       <View style={styles.side}>{action && <RoundButton {...action} />}</View>
     </Row>
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ bar, border }) => ({
   bar: {
+    backgroundColor: bar,
+    borderBottomColor: border,
     paddingHorizontal: 16,
     paddingBottom: 6,
     borderBottomWidth: StyleSheet.hairlineWidth,
@@ -55,4 +52,4 @@ const styles = StyleSheet.create({
   side: { width: 44, height: 44 },
   middle: { flex: 1, justifyContent: 'center' },
   title: { flexShrink: 1 },
-});
+}));

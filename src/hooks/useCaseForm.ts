@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { lazy } from 'yup';
 import type { SupportContext } from '../navigation/routes';
 import {
   type CaseForm,
@@ -41,7 +42,7 @@ export function useCaseForm(
     };
   });
   const { control, handleSubmit, subscribe } = useForm<CaseForm>({
-    resolver: yupResolver(caseFormSchema(provider.country)),
+    resolver: yupResolver(lazy(() => caseFormSchema(provider.country))),
     defaultValues: start,
   });
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useDialog } from '../components/DialogHost';
+import { useTranslation } from '../i18n/useTranslation';
 
 interface Question {
   title: string;

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { useDialog } from '../components/DialogHost';
 import { RouterLoginForm } from '../components/RouterLoginForm';
+import { useTranslation } from '../i18n/useTranslation';
 import { isRouterError, RouterError } from '../services/router/errors';
 import type { RouterClient } from '../services/router/types';
 import { useServices } from './useServices';

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useDialog } from '../components/DialogHost';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRouterAction } from './useRouterAction';
 import { useServices } from './useServices';
 import { isRouterError, nullOn, RouterError } from '../services/router/errors';

@@ -41,9 +41,3 @@ export function formatAge(moment: Moment, now: number) {
 
 export const formatCountdown = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
-let numbers: Intl.NumberFormat | undefined;
-
-/** i18next's own would build a new formatter for every value. */
-export const formatNumber = (value: number) =>
-  (numbers ??= new Intl.NumberFormat('en')).format(value);

@@ -47,6 +47,8 @@ void i18n.init({
   fallbackLng: 'en',
   supportedLngs: ['en'],
   initAsync: false,
+  // Stated, or i18next guesses anew for every key.
+  keySeparator: '.',
   // Native text is never HTML, and a value is never a template.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });

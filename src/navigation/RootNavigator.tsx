@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/Toasts';
 import { useObserved } from '../hooks/useObserved';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../i18n/useTranslation';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import type { Routes } from './routes';

@@ -1,10 +1,14 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentType, memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { useTranslation } from '../i18n/useTranslation';
 import { usePalette } from '../theme';
 import { SHARED_SCREENS, TABS } from './screens';
 
@@ -31,21 +35,33 @@ const tabs = TABS.map(tab => ({
   ),
 }));
 
+/** The bar is the same for all screens of a tab, so opening one skips it. */
+const TabBar = memo(
+  (props: BottomTabBarProps & { look: object }) => <BottomTabBar {...props} />,
+  (before, now) =>
+    before.look === now.look && before.state.index === now.state.index,
+);
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const { primary, secondaryText } = usePalette();
   const height = 56 + useSafeAreaInsets().bottom;
+  // Home is drawn first. The other tabs follow in the background, ready for a tap.
+  const lazy = useDeferredValue(false, true);
+  const options = {
+    lazy,
+    headerShown: false,
+    tabBarActiveTintColor: primary.text,
+    tabBarInactiveTintColor: secondaryText,
+    tabBarLabelStyle: styles.label,
+    // Five labels share the width. On iOS a long press enlarges one.
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height },
+  };
   return (
     <Tabs.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: primary.text,
-        tabBarInactiveTintColor: secondaryText,
-        tabBarLabelStyle: styles.label,
-        // Five labels share the width. On iOS a long press enlarges one.
-        tabBarAllowFontScaling: false,
-        tabBarStyle: { height },
-      }}
+      screenOptions={options}
+      tabBar={props => <TabBar {...props} look={options} />}
     >
       {tabs.map(({ name, label, TabIcon, TabStack }) => (
         <Tabs.Screen

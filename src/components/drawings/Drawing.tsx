@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { DrawingName } from '../../../contract/help/schema';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePalette } from '../../theme';
 import { ContractLetter } from './ContractLetter';
 import { ModemLights, RouterLights } from './Lights';

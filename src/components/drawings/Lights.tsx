@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Circle, G } from 'react-native-svg';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePalette } from '../../theme';
 import { Box, Label, Stroke } from './parts';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Box, Label, Stroke } from './parts';
 
 const ROWS = ['wifiName', 'wifiPassword', 'routerPassword', 'address'] as const;

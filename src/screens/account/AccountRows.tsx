@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogHost';
 import { Column } from '../../components/Layout';
@@ -7,6 +6,7 @@ import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PasskeyList } from './PasskeyList';
 
 export function AccountRows() {

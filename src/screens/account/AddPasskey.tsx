@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toasts';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PasskeyTrouble } from './PasskeyTrouble';
 
 export function AddPasskey() {

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   codeVerificationSchema,
   normalizeSignInCode,
@@ -11,6 +10,7 @@ import { FormField } from '../../components/Field';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StepCard, StepFailure } from './StepCard';
 
 const resolver = yupResolver(codeVerificationSchema.pick(['code']));

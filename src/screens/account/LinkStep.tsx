@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { linkRequestSchema } from '../../../contract/account';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/Field';
@@ -9,6 +8,7 @@ import { HotlineCard } from '../../components/HotlineCard';
 import { Column } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ApiError } from '../../services/api/api';
 import { StepCard, StepFailure } from './StepCard';
 

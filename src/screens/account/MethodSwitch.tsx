@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useLargeText, usePalette } from '../../theme';
 
 const METHODS = ['email', 'passkey'] as const;

@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Passkey } from '../../../contract/passkeys';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { RoundButton } from '../../components/RoundButton';
 import { useServices } from '../../hooks/useServices';
 import { formatDate } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AddPasskey } from './AddPasskey';
 import { StepFailure } from './StepCard';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { PasskeyOutcome } from '../../services/account/passkeys';
 import { StepFailure } from './StepCard';
 

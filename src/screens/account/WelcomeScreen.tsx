@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { Logo } from '../../components/Logo';
 import { pageStyle } from '../../components/Screen';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLargeText } from '../../theme';
 import { SignInSteps } from './SignInSteps';

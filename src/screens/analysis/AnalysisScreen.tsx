@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeading, Screen } from '../../components/Screen';
 import { useAnalysisRun } from '../../hooks/useAnalysisRun';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import { LandlineStateCard } from '../landline/LandlineStateCard';
 import { ChecksCard } from './ChecksCard';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun, Check } from '../../../contract/analysis';
 import { Card } from '../../components/Card';
 import { CheckList } from '../../components/CheckList';
 import { TextLink } from '../../components/TextLink';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   describeProblem,
   isWorthFollowing,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Problem } from '../../services/analysis/problems';
 import { hasProblem } from '../../services/analysis/readRun';
 

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { normalizePostcode, postcodeField } from '../../../contract/outage';
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { Card } from '../../components/Card';
 import { FormField } from '../../components/Field';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const resolver = yupResolver(object({ postcode: postcodeField() }));
 

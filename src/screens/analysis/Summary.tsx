@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
@@ -10,8 +9,10 @@ import { OVERALL_LOOK } from '../../components/overallLook';
 import { useAnnouncement } from '../../components/screenReader';
 import { StatusPill } from '../../components/StatusPill';
 import { TextLink } from '../../components/TextLink';
+import { useFailedFixes } from '../../hooks/useFailedFixes';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf, remarksOn } from '../../services/analysis/headline';
 import { describeProblem } from '../../services/analysis/problems';
 import { NextSteps } from './NextSteps';
@@ -25,14 +26,15 @@ interface Props {
 /** One cause, whose side it is on, and the next step. */
 export function Summary({ run, onCheckAgain }: Props) {
   const { t } = useTranslation();
-  const { fixes, account } = useServices();
+  const { account } = useServices();
+  const failedFixes = useFailedFixes();
   const [changing, setChanging] = useState(false);
   const asksPostcode = run.facts.postcodeNeeded || changing;
   const contractPostcode = useObserved(account.current)?.postcode;
   const typedPostcode = !contractPostcode && run.facts.postcodeUsed;
   const { icon, tone } = OVERALL_LOOK[run.overall];
   const { title, explanation } = headlineOf(run);
-  const problem = run.cause && describeProblem(run.cause, run, fixes.failed());
+  const problem = run.cause && describeProblem(run.cause, run, failedFixes);
   const overall = t(`analysis.overall.${run.overall}`);
 
   useAnnouncement(`${overall}. ${title}`);

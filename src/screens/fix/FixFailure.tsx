@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import { isRouterError } from '../../services/router/errors';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { FixResult } from '../../services/fixes/fixes';
 import { ChecksCard } from '../analysis/ChecksCard';
 import { Summary } from '../analysis/Summary';

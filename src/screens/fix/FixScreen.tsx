@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { FixId } from '../../../contract/problems';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,6 +6,7 @@ import { IconCircle, type IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useFix } from '../../hooks/useFix';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { FixFailure } from './FixFailure';
 import { FixOutcome } from './FixOutcome';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { FixId } from '../../../contract/problems';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ProgressRow } from '../../components/ProgressRow';
 import { useSecondsUntil } from '../../hooks/useNow';
 import { formatCountdown } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FIX_STEPS, type FixProgress } from '../../services/fixes/steps';
 
 export function FixSteps(props: { fixId: FixId; progress: FixProgress }) {

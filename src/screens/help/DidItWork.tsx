@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { HelpAnswer } from '../../../contract/help/schema';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export interface ActionStepProps {
   /** The way on when the action did not help. */

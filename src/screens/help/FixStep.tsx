@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FixId } from '../../../contract/problems';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { useFailedFixes } from '../../hooks/useFailedFixes';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { rulesOutFixes } from '../../services/analysis/problems';
 import { recentRun } from '../../services/help/evidence';
 import { type ActionStepProps, DidItWork, SkipAction } from './DidItWork';
@@ -16,7 +17,8 @@ export function FixStep({
 }: ActionStepProps & { fixId: FixId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fixes, analysis, device } = useServices();
+  const { analysis, device } = useServices();
+  const failedFixes = useFailedFixes();
   const [opened, setOpened] = useState(false);
   if (opened) {
     return (
@@ -30,7 +32,7 @@ export function FixStep({
     runs: analysis.history.get(),
     now: device.clock.now(),
   });
-  const obstacle = fixes.failed().includes(fixId)
+  const obstacle = failedFixes.includes(fixId)
     ? 'alreadyFailed'
     : run && rulesOutFixes(run) && 'ruledOut';
   if (obstacle) {

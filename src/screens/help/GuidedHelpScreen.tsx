@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import type { HelpContent, HelpTopic } from '../../../contract/help/schema';
 import { AppText } from '../../components/AppText';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/screenReader';
 import { useGuidedHelp } from '../../hooks/useGuidedHelp';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLargeText } from '../../theme';
 import { Answers } from './Answers';

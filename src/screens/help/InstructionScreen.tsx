@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { InstructionView } from './InstructionView';
 import { MissingHelp } from './MissingHelp';

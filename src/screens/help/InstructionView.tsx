@@ -3,7 +3,6 @@ import {
   useNavigation,
   useNavigationState,
 } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HelpLink, Instruction } from '../../../contract/help/schema';
 import { AppText } from '../../components/AppText';
@@ -11,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Fill, Row } from '../../components/Layout';
 import { PageHeading } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SupportContext } from '../../navigation/routes';
 import { usePalette } from '../../theme';
 import { FeedbackCard } from './FeedbackCard';

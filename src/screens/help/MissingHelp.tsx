@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** For a link to something that the provider has since removed. */
 export function MissingHelp() {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ProgressRow } from '../../components/ProgressRow';
 import { useRouterWrite } from '../../hooks/useRouterWrite';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import { readRadios, switchRadioOn } from '../../services/help/radios';
 import { isRouterError } from '../../services/router/errors';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { TextLink } from '../../components/TextLink';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { AnsweredStep } from '../../services/help/guide';
 
 interface Props {

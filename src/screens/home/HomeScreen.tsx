@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PageHeading, Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PasskeyOffer } from '../account/PasskeyOffer';
 import { LandlineResumeCard } from '../landline/LandlineResumeCard';
 import { PromotionBanner } from '../promotions/PromotionBanner';

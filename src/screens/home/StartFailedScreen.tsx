@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { provider } from '../../config/provider';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePalette } from '../../theme';
 
 export function StartFailedScreen({ onRetry }: { onRetry(): void }) {

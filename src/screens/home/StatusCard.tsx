@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
@@ -13,6 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatAge } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 
 /** People open the app when something has just broken: an old OK loses its green. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useLargeText } from '../../theme';
 
 const TILES = [

@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/MenuRow';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** The phone may be off its WiFi, and the way back is in the Router tab. */
 export function WifiChangeRow() {

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { routerSerialField } from '../../../contract/landline';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/Field';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Props {
   kind?: 'outlined' | 'plain';

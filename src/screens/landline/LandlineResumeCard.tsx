@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { formatDay } from '../../services/landline/day';
 
 export function LandlineResumeCard() {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { LandlineStep } from './LandlineStep';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { TextLink } from '../../components/TextLink';
 import { useLandlineReading } from '../../hooks/useLandlineReading';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ReadingCard } from './ReadingCard';
 
 /** The landline beneath the six checks, once it has been activated. */

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useLandlineCode } from '../../hooks/useLandlineCode';
 import { useLandlineStep } from '../../hooks/useLandlineStep';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ProgressCard } from './ProgressCard';
 import { StageView } from './StageView';
 

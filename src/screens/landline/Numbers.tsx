@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FactRow } from '../../components/FactRow';
 import { Column } from '../../components/Layout';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { NumberView } from '../../services/landline/types';
 import { usePalette } from '../../theme';
 

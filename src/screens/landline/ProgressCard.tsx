@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ProgressRow, type ProgressState } from '../../components/ProgressRow';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { FactState, LandlineView } from '../../services/landline/types';
 import { NumberStates } from './Numbers';
 

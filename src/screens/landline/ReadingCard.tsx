@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -8,6 +7,7 @@ import { ProgressRow } from '../../components/ProgressRow';
 import { useAction } from '../../hooks/useAction';
 import type { LandlineQuery } from '../../hooks/useLandlineReading';
 import { useRouterAction } from '../../hooks/useRouterAction';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import type { LandlineReading } from '../../services/landline/types';
 import { describeReading } from './describeReading';

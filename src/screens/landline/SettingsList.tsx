@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
@@ -8,6 +7,7 @@ import { Tappable } from '../../components/Tappable';
 import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ManualSettings } from '../../services/landline/types';
 import { usePalette } from '../../theme';
 import { MONOSPACE } from './parts';

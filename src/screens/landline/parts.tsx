@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useSecondsUntil } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { formatCountdown } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 
 type ButtonLook = Partial<
   Pick<ComponentProps<typeof Button>, 'kind' | 'label'>

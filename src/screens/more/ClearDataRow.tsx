@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/DialogHost';
 import { MenuRow } from '../../components/MenuRow';
 import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { clearLocalData } from '../../services/clearLocalData';
 import { describeError } from '../../services/describeError';
 import { isRouterError } from '../../services/router/errors';

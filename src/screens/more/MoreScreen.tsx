@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AccountRows } from '../account/AccountRows';
 import { PasskeyOffer } from '../account/PasskeyOffer';
 import { ClearDataRow } from './ClearDataRow';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogHost';
@@ -11,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SavedRouter } from '../../services/router/access';
 import { useFreshScreens } from './useFreshScreens';
 

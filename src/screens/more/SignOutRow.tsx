@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/MenuRow';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { signOut } from '../../services/clearLocalData';
 import { useFreshScreens } from './useFreshScreens';
 

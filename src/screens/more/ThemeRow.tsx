@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
@@ -7,6 +6,7 @@ import { Fill } from '../../components/Layout';
 import { useAction } from '../../hooks/useAction';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { THEME_CHOICES } from '../../services/preferences';
 
 export function ThemeRow() {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,12 +12,13 @@ import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { measurementsOf, pointsToLine } from '../../services/optimize/advice';
 import { MAX_ROOMS, roomNameField } from '../../services/optimize/sessions';
 import { NameForm } from './NameForm';
 import { RoomCard } from './RoomCard';
-import { RoomChart } from './RoomChart';
+import { CHART_SCREENFUL, RoomChart } from './RoomChart';
 import { useMeasuring } from './useMeasuring';
 import { useNameDialog } from './useNameDialog';
 
@@ -83,54 +84,56 @@ export function MeasurementSessionScreen({
     >
       <PageHeading title={name} line={formatDateTime(createdAt)} />
       {rooms.length > 0 && <RoomChart rooms={rooms} />}
-      <Column>
-        {rooms.length === 0 && (
-          <EmptyState
-            icon="floor-plan"
-            title={t('optimize.rooms.emptyTitle')}
-            text={t('optimize.rooms.emptyText')}
-          />
-        )}
-        {cards.map(room => (
-          <RoomCard
-            key={room.id}
-            sessionId={sessionId}
-            room={room}
-            results={results}
-            measuring={measuring}
-          />
-        ))}
-        {pointsToLine(results) && (
-          <Notice
-            tone="warning"
-            title={t('optimize.line.title')}
-            text={t('optimize.line.text')}
-          >
-            <Button
-              label={t('optimize.line.check')}
-              onPress={() => navigation.navigate('Analysis')}
+      <BelowFold when={rooms.length > CHART_SCREENFUL}>
+        <Column>
+          {rooms.length === 0 && (
+            <EmptyState
+              icon="floor-plan"
+              title={t('optimize.rooms.emptyTitle')}
+              text={t('optimize.rooms.emptyText')}
             />
-          </Notice>
-        )}
-        {rooms.length < MAX_ROOMS ? (
-          <Card compact>
-            <NameForm
-              label={t('optimize.rooms.name')}
-              placeholder={t('optimize.rooms.example')}
-              submitLabel={t('optimize.rooms.add')}
-              rule={roomNameField(rooms)}
-              onSave={roomName => measurements.addRoom(sessionId, roomName)}
+          )}
+          {cards.map(room => (
+            <RoomCard
+              key={room.id}
+              sessionId={sessionId}
+              room={room}
+              results={results}
+              measuring={measuring}
             />
-          </Card>
-        ) : (
-          <Notice text={t('optimize.rooms.full', { max: MAX_ROOMS })} />
-        )}
-      </Column>
-      <Button
-        kind="danger"
-        label={t('optimize.sessions.delete')}
-        onPress={() => remove.mutate(name)}
-      />
+          ))}
+          {pointsToLine(results) && (
+            <Notice
+              tone="warning"
+              title={t('optimize.line.title')}
+              text={t('optimize.line.text')}
+            >
+              <Button
+                label={t('optimize.line.check')}
+                onPress={() => navigation.navigate('Analysis')}
+              />
+            </Notice>
+          )}
+          {rooms.length < MAX_ROOMS ? (
+            <Card compact>
+              <NameForm
+                label={t('optimize.rooms.name')}
+                placeholder={t('optimize.rooms.example')}
+                submitLabel={t('optimize.rooms.add')}
+                rule={roomNameField(rooms)}
+                onSave={roomName => measurements.addRoom(sessionId, roomName)}
+              />
+            </Card>
+          ) : (
+            <Notice text={t('optimize.rooms.full', { max: MAX_ROOMS })} />
+          )}
+        </Column>
+        <Button
+          kind="danger"
+          label={t('optimize.sessions.delete')}
+          onPress={() => remove.mutate(name)}
+        />
+      </BelowFold>{' '}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -8,6 +7,7 @@ import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { isFlagged, measurementsOf } from '../../services/optimize/advice';
 import type { MeasurementSession } from '../../services/optimize/sessions';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Fill, Row } from '../../components/Layout';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   isSlow,
   measurementsOf,
@@ -18,6 +18,8 @@ import {
   verdictOf,
 } from './describeResult';
 
+/** So many rooms fill a phone's screen. */
+export const CHART_SCREENFUL = 6;
 const SIGNAL_SCALE = { fromDbm: -100, toDbm: -30 };
 const SHORTEST_SPEED_SCALE_MBPS = 50;
 const HEIGHT = 16;
@@ -29,7 +31,7 @@ const BAR = { y: 3, height: 10, rx: 3 };
  */
 export function RoomChart({ rooms }: { rooms: Room[] }) {
   const { t } = useTranslation();
-  const rows = useFirstScreenful(rooms, 6);
+  const rows = useFirstScreenful(rooms, CHART_SCREENFUL);
   const topMbps = Math.max(
     SHORTEST_SPEED_SCALE_MBPS,
     ...measurementsOf(rooms).map(({ downMbps }) => downMbps),

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FactRow } from '../../components/FactRow';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { TextLink } from '../../components/TextLink';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   adviceFor,
   hasWeakSignal,

@@ -1,5 +1,4 @@
 import { t } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 import { isSlow } from '../../services/optimize/advice';
 import type { RoomMeasurement } from '../../services/optimize/sessions';
 import type { Rating } from '../../services/signal';
@@ -19,7 +18,7 @@ export const describeSignal = ({ rssiDbm, estimated }: RoomMeasurement) =>
       });
 
 export const describeSpeed = ({ downMbps }: RoomMeasurement) =>
-  t('optimize.result.mbps', { mbps: formatNumber(downMbps) });
+  t('optimize.result.mbps', { mbps: downMbps });
 
 /** A strong signal with a slow download must not read as plain "Good". */
 export function verdictOf(measurement: RoomMeasurement) {

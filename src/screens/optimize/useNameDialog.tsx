@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogHost';
+import { useTranslation } from '../../i18n/useTranslation';
 import { nameField } from '../../services/optimize/sessions';
 import { NameForm } from './NameForm';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Promotion } from '../../../contract/promotions';
 import { AppText } from '../../components/AppText';
@@ -10,6 +9,7 @@ import { RemoteImage } from '../../device/RemoteImage';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDate } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { endOf } from '../../services/promotions/promotions';
 import { usePalette } from '../../theme';
 

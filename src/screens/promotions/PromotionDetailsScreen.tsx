@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { pageStyle, Screen } from '../../components/Screen';
 import { InAppBrowser } from '../../device/InAppBrowser';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePalette } from '../../theme';
 import { useValidPromotions } from './useValidPromotions';

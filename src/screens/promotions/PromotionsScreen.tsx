@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LoadFailure, StaleNotice } from '../support/StaleNotice';
 import { PromotionCard } from './PromotionCard';
 import { useValidPromotions } from './useValidPromotions';

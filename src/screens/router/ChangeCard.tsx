@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,6 +11,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   isSameLogin,
   type NameAndPassword,

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { wifiSchema } from '../../../contract/wifi';
 import { AppText } from '../../components/AppText';
@@ -19,6 +18,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   type HomeNetwork,
   loginOf,

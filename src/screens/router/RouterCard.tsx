@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LineStatus, RouterClient } from '../../services/router/types';
 
 interface Props {
@@ -21,7 +22,7 @@ function lineState(line: LineStatus | null) {
   return line?.link ?? 'unreadable';
 }
 
-export function RouterCard({ client, line, reading }: Props) {
+export const RouterCard = memo(({ client, line, reading }: Props) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { model, firmware, host } = client.identity;
@@ -47,4 +48,4 @@ export function RouterCard({ client, line, reading }: Props) {
       />
     </Card>
   );
-}
+});

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import { useLandlineReading } from '../../hooks/useLandlineReading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { readHomeNetworks } from '../../services/wifiSettings/networks';
 import { LandlineHelpCard } from '../help/LandlineHelpCard';
 import { ChangeCard } from './ChangeCard';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { LinkedInstructionId } from '../../../contract/problems';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useRouterAction } from '../../hooks/useRouterAction';
 import { i18n } from '../../i18n';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import { isRouterError } from '../../services/router/errors';
 

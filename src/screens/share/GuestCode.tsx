@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '../../components/AppText';
@@ -13,6 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type GuestShare, msLeft } from '../../services/share/guestShare';
 import { writeWifiCode } from '../../services/wifi/wifiCode';
 import {

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
 import { RouterNotFound } from '../../components/RouterNotFound';
@@ -10,6 +9,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useObserved } from '../../hooks/useObserved';
 import { useRouterWrite } from '../../hooks/useRouterWrite';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { isRouterError } from '../../services/router/errors';
 import type { GuestState } from '../../services/share/shares';
 import { ReadFailure, WriteFailure } from '../router/Trouble';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
@@ -11,6 +11,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import type { useCaseForm } from '../../hooks/useCaseForm';
 import { useServices } from '../../hooks/useServices';
 import { formatAge } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 import { fittedNotes } from '../../services/support/caseForm';
 
@@ -37,7 +38,11 @@ export function AttachmentCards(props: Props) {
         ) : (
           <AppText tone="secondary">{t('support.noAnalysis')}</AppText>
         )}
-        {run && attach && <AnalysisFacts run={run} />}
+        {run && attach && (
+          <BelowFold>
+            <AnalysisFacts run={run} />
+          </BelowFold>
+        )}
         {run && !attach && (
           <AppText size="small" tone="secondary">
             {t('support.attachment.off')}

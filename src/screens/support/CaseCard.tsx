@@ -1,10 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { Column, Fill, Row } from '../../components/Layout';
 import { StatusPill } from '../../components/StatusPill';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { CaseView } from '../../services/support/view';
 import type { Tone } from '../../theme';
 
@@ -24,18 +26,20 @@ export function CaseStatusPill({ status }: Pick<CaseView, 'status'>) {
   );
 }
 
-interface Props {
-  shown: CaseView;
+interface Props extends CaseView {
   /** Messages that wait, or were refused. */
   unsent: number;
-  onPress(): void;
 }
 
-export function CaseCard({ shown, unsent, onPress }: Props) {
+export const CaseCard = memo(({ unsent, ...shown }: Props) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { caseNumber: number, createdAt, updatedAt } = shown;
   return (
-    <Card compact onPress={onPress}>
+    <Card
+      compact
+      onPress={() => navigation.navigate('Case', { caseId: shown.id })}
+    >
       <Row>
         <Fill>
           <AppText size="small" strong tone="primary">
@@ -69,4 +73,4 @@ export function CaseCard({ shown, unsent, onPress }: Props) {
       )}
     </Card>
   );
-}
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { CaseView } from '../../services/support/view';
 import { usePalette } from '../../theme';
 import { CaseStatusPill } from './CaseCard';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PageHeading, Screen } from '../../components/Screen';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ReadOutCard } from './ReadOutCard';
 
 /** For whoever cannot open a case: a guest, or an account not yet linked. */

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { MessageView } from '../../services/support/view';
 import { usePalette } from '../../theme';
 import { RefusalActions } from './RefusalActions';

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DESCRIPTION_MAX } from '../../../contract/cases';
 import { AppText } from '../../components/AppText';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/Field';
@@ -11,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/screenReader';
 import { useCaseForm } from '../../hooks/useCaseForm';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { SupportContext } from '../../navigation/routes';
 import { describeError } from '../../services/describeError';
 import type { CaseForm } from '../../services/support/caseForm';
@@ -68,39 +70,43 @@ export function NewCaseForm({ context, onOpened }: Props) {
         autoComplete="tel"
       />
       <AttachmentCards {...form.attachment} />
-      <HotlineCard />
+      <BelowFold>
+        <HotlineCard />
+      </BelowFold>
     </Screen>
   );
 }
 
-function TopicChoice(props: { control: Control<CaseForm>; first: string }) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({
-    control: props.control,
-    name: 'topic',
-  });
-  useAnnouncement(fieldState.error?.message);
-  const usual: string[] = TOPICS.map(topic => t(`support.topics.${topic}`));
-  const topics =
-    props.first && !usual.includes(props.first)
-      ? [props.first, ...usual]
-      : usual;
-  return (
-    <Column gap={6}>
-      <AppText size="small" strong>
-        {t('support.form.topic')}
-      </AppText>
-      <Choices
-        label={t('support.form.topic')}
-        options={topics.map(topic => ({ value: topic, label: topic }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      {fieldState.error && (
-        <AppText size="caption" role="alert" tone="fault">
-          {fieldState.error.message}
+const TopicChoice = memo(
+  (props: { control: Control<CaseForm>; first: string }) => {
+    const { t } = useTranslation();
+    const { field, fieldState } = useController({
+      control: props.control,
+      name: 'topic',
+    });
+    useAnnouncement(fieldState.error?.message);
+    const usual: string[] = TOPICS.map(topic => t(`support.topics.${topic}`));
+    const topics =
+      props.first && !usual.includes(props.first)
+        ? [props.first, ...usual]
+        : usual;
+    return (
+      <Column gap={6}>
+        <AppText size="small" strong>
+          {t('support.form.topic')}
         </AppText>
-      )}
-    </Column>
-  );
-}
+        <Choices
+          label={t('support.form.topic')}
+          options={topics.map(topic => ({ value: topic, label: topic }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        {fieldState.error && (
+          <AppText size="caption" role="alert" tone="fault">
+            {fieldState.error.message}
+          </AppText>
+        )}
+      </Column>
+    );
+  },
+);

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useFailedFixes } from '../../hooks/useFailedFixes';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 
 /** A few sentences for the customer to read out on the hotline. */
 export function ReadOutCard({ notes = [] }: { notes?: string[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { analysis, fixes } = useServices();
+  const { analysis } = useServices();
   const [run] = useObserved(analysis.history);
-  const tried = fixes.failed().map(fixId => t(`fixes.${fixId}.title`));
+  const tried = useFailedFixes().map(fixId => t(`fixes.${fixId}.title`));
   const model = run?.facts.routerModel;
   const lines = [
     run &&

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Field } from '../../components/Field';
 import { Fill, Row } from '../../components/Layout';
 import { RoundButton } from '../../components/RoundButton';
 import { useCaseReply } from '../../hooks/useCaseReply';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function ReplyField(props: { caseId: string; onSent(): void }) {
   const { t } = useTranslation();

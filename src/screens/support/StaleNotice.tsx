@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { formatDateTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import type { ComponentProps } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, Loading } from '../../components/EmptyState';
@@ -9,6 +9,7 @@ import { PageHeading, pageStyle, Screen } from '../../components/Screen';
 import { useCases } from '../../hooks/useCases';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CaseCard } from './CaseCard';
 import { GuestSupport } from './GuestSupport';
 import { LoadFailure, StaleNotice } from './StaleNotice';
@@ -21,7 +22,7 @@ export function SupportScreen() {
 function CaseList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cases, fetchedAt, failure, unsentIn, refresh } = useCases();
+  const { cases, fetchedAt, failure, refresh } = useCases();
   const openBlankCase = () =>
     navigation.navigate('ContactSupport', { topic: '' });
 
@@ -75,17 +76,16 @@ function CaseList() {
         ListEmptyComponent={withoutCases}
         ListFooterComponent={HotlineCard}
         ListFooterComponentStyle={styles.footer}
-        renderItem={({ item }) => (
-          <CaseCard
-            shown={item}
-            unsent={unsentIn(item.id)}
-            onPress={() => navigation.navigate('Case', { caseId: item.id })}
-          />
-        )}
+        renderItem={renderCase}
+        strictMode
       />
     </Screen>
   );
 }
+
+const renderCase = ({ item }: { item: ComponentProps<typeof CaseCard> }) => (
+  <CaseCard {...item} />
+);
 
 const styles = StyleSheet.create({
   list: { gap: 12 },

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,6 +6,7 @@ import { ProgressRow } from '../../components/ProgressRow';
 import { RouterLoginForm } from '../../components/RouterLoginForm';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouterClient } from '../../services/router/types';
 import type { FoundRouter } from '../../services/wizard/progress';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { JoinWifi, useWhereabouts } from '../../components/JoinWifi';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { WifiReadings } from '../../services/wifi/wifiCode';
 
 interface Props {

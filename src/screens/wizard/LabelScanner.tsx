@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { CodeScanner } from '../../device/CodeScanner';
+import { useTranslation } from '../../i18n/useTranslation';
 import {
   type Label,
   type LabelProblem,

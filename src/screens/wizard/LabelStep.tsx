@@ -3,7 +3,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
@@ -15,6 +14,7 @@ import { PageHeading } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { type Label, typedLabelSchema } from '../../services/wizard/label';
 import { LabelScanner } from './LabelScanner';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PageHeading } from '../../components/Screen';
 import { useAnalysisRun } from '../../hooks/useAnalysisRun';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 import { describeError } from '../../services/describeError';
 import { ChecksCard } from '../analysis/ChecksCard';

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import { RouterNotFound } from '../../components/RouterNotFound';
 import { PageHeading } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { onPossibleMove } from '../../services/wifi/joining';
 import type { Label } from '../../services/wizard/label';
 import type { FoundRouter } from '../../services/wizard/progress';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/screenReader';
 import { useWizard } from '../../hooks/useWizard';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Label } from '../../services/wizard/label';
 import { type Findings, STEPS } from '../../services/wizard/progress';

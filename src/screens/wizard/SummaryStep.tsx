@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressRow, type ProgressState } from '../../components/ProgressRow';
@@ -7,6 +6,7 @@ import { TextLink } from '../../components/TextLink';
 import { useLandlineReading } from '../../hooks/useLandlineReading';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 import { describeError } from '../../services/describeError';
 import { formatDay } from '../../services/landline/day';

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState, Loading } from '../../components/EmptyState';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PageHeading } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { describeError } from '../../services/describeError';
 import type { Label } from '../../services/wizard/label';
 import type { Progress } from '../../services/wizard/progress';

@@ -3,6 +3,7 @@ import type { AnalysisRun } from '../../../contract/analysis';
 import { FIX_IDS, type FixId, PROBLEM_CODES } from '../../../contract/problems';
 import type { Analysis } from '../analysis/analysis';
 import { hasProblem, resultOf } from '../analysis/readRun';
+import type { Observable } from '../observable';
 import type { Device } from '../ports';
 import type { RouterAccess } from '../router/access';
 import { isRouterError } from '../router/errors';
@@ -75,6 +76,8 @@ export function createFixes({ device, storage, router, analysis }: Parts) {
   return {
     resume: radios.resume,
     clear: failures.reset,
+    /** Changes whenever a failure is noted, which is after the fix's own run. */
+    failures: failures as Observable<unknown>,
 
     /** Fixes that have left the present problem standing. */
     failed(): FixId[] {

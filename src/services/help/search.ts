@@ -35,24 +35,33 @@ export function createTopicSearch(topics: HelpTopic[]) {
 
   /** The topics that hold the most typed words, those with title hits first. */
   return (query: string, category: HelpCategory | null): HelpTopic[] => {
-    const words = [...new Set(wordsOf(query))].filter(
-      word => !FILLERS.has(word),
-    );
-    const countIn = (text: string) =>
-      words.filter(word => text.includes(` ${word}`)).length;
-    const scored = entries
-      .filter(({ topic }) => category === null || topic.category === category)
-      .map(({ topic, title, all }) => ({
-        topic,
-        hits: countIn(all),
-        titleHits: countIn(title),
-      }));
-    const needed = Math.max(
-      words.length > 0 ? 1 : 0,
-      ...scored.map(({ hits }) => hits),
-    );
-    return scored
-      .filter(({ hits }) => hits === needed)
+    const starts = [...new Set(wordsOf(query))]
+      .filter(word => !FILLERS.has(word))
+      .map(word => ` ${word}`);
+    function countIn(text: string) {
+      let count = 0;
+      for (const start of starts) {
+        count += text.includes(start) ? 1 : 0;
+      }
+      return count;
+    }
+
+    let best: typeof entries = [];
+    let needed = Math.min(1, starts.length);
+    for (const entry of entries) {
+      if (category === null || entry.topic.category === category) {
+        const hits = countIn(entry.all);
+        if (hits > needed) {
+          needed = hits;
+          best = [];
+        }
+        if (hits === needed) {
+          best.push(entry);
+        }
+      }
+    }
+    return best
+      .map(({ topic, title }) => ({ topic, titleHits: countIn(title) }))
       .sort((a, b) => b.titleHits - a.titleHits)
       .map(({ topic }) => topic);
   };

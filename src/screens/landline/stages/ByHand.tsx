@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Loading } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { TextLink } from '../../../components/TextLink';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { describeError } from '../../../services/describeError';
 import { SupportButton } from '../parts';
 import { SettingsList } from '../SettingsList';

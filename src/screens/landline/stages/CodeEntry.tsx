@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Drawing } from '../../../components/drawings/Drawing';
@@ -7,6 +6,7 @@ import { Field } from '../../../components/Field';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import type { LandlineCode } from '../../../hooks/useLandlineCode';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { MONOSPACE, SupportButton } from '../parts';
 import { StageCard, type StageProps } from '../StageCard';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Drawing } from '../../../components/drawings/Drawing';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ByHandButton } from '../ByHandButton';
 import { BigNumbers } from '../Numbers';
 import { Countdown, ResumeButton } from '../parts';

@@ -1,11 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { RouterLoginForm } from '../../../components/RouterLoginForm';
 import { RouterNotFound } from '../../../components/RouterNotFound';
 import { Card } from '../../../components/Card';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ByHandButton } from '../ByHandButton';
 import { AnalysisButton, ResumeButton, SupportButton } from '../parts';
 import { StageCard, type StageProps } from '../StageCard';

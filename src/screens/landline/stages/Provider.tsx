@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { formatDay } from '../../../services/landline/day';
 import { ResumeButton, SupportButton } from '../parts';
 import { StageCard, type StageProps } from '../StageCard';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { formatDateTime } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import {
   AnalysisButton,
   Countdown,

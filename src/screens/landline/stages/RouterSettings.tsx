@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { StageCard, type StageProps } from '../StageCard';
 
 export function OtherSettings({ numbers }: StageProps<'other_settings'>) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Drawing } from '../../../components/drawings/Drawing';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { NumberView } from '../../../services/landline/types';
 import { BigNumbers } from '../Numbers';
 import { EmergencyNotice } from '../parts';

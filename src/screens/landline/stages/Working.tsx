@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { IconName } from '../../../components/Icon';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { describeError } from '../../../services/describeError';
 import type { Work } from '../../../services/landline/types';
 import { usePalette } from '../../../theme';
