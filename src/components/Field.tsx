@@ -10,7 +10,7 @@ import { useTranslation } from '../i18n/useTranslation';
 import { useLargeText, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Fill, Row } from './Layout';
+import { Column, Row } from './Layout';
 import { useAnnouncement } from './screenReader';
 import { Tappable } from './Tappable';
 
@@ -81,15 +81,14 @@ export function Field(props: FieldProps) {
       </Row>
       {(note !== undefined || countUpTo !== undefined) && (
         <Row top>
-          <Fill>
-            <AppText
-              size="caption"
-              role={error ? 'alert' : undefined}
-              tone={error ? 'fault' : 'secondary'}
-            >
-              {note}
-            </AppText>
-          </Fill>
+          <AppText
+            style={styles.note}
+            size="caption"
+            role={error ? 'alert' : undefined}
+            tone={error ? 'fault' : 'secondary'}
+          >
+            {note}
+          </AppText>
           {countUpTo !== undefined && (
             <AppText size="caption" tone="secondary">
               {`${input.value?.length ?? 0} / ${countUpTo}`}
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     fontSize: 16,
   },
+  note: { flex: 1 },
   long: { minHeight: 120, textAlignVertical: 'top' },
   eye: { alignItems: 'center', justifyContent: 'center', marginRight: -10 },
 });

@@ -20,23 +20,23 @@ export const TitleBar = memo(({ title, onBack, action }: Props) => {
   const paddingTop = useSafeAreaInsets().top + 6;
   return (
     <Row gap={8} style={[styles.bar, { paddingTop }]}>
-      <View style={styles.side}>
-        {onBack && (
-          <RoundButton
-            icon="chevron-left"
-            tone="neutral"
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-      </View>
+      {onBack ? (
+        <RoundButton
+          icon="chevron-left"
+          tone="neutral"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      ) : (
+        <View style={styles.side} />
+      )}
       <Row gap={8} style={styles.middle}>
         {!useLargeText() && <Logo size={26} />}
         <AppText size="title" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </AppText>
       </Row>
-      <View style={styles.side}>{action && <RoundButton {...action} />}</View>
+      {action ? <RoundButton {...action} /> : <View style={styles.side} />}
     </Row>
   );
 });

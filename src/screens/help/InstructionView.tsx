@@ -6,15 +6,18 @@ import {
 import { StyleSheet, View } from 'react-native';
 import type { HelpLink, Instruction } from '../../../contract/help/schema';
 import { AppText } from '../../components/AppText';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, Fill, Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { PageHeading } from '../../components/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { SupportContext } from '../../navigation/routes';
 import { usePalette } from '../../theme';
 import { FeedbackCard } from './FeedbackCard';
 import { HelpPicture } from './HelpPicture';
+
+const STEPS_PER_SCREEN = 4;
 
 interface Props {
   instruction: Instruction;
@@ -63,19 +66,22 @@ export function InstructionView({ instruction, context }: Props) {
                     {index + 1}
                   </AppText>
                 </View>
-                <Fill style={styles.text}>
-                  <AppText>{text}</AppText>
-                </Fill>
+                <AppText style={styles.text}>{text}</AppText>
               </Row>
               <HelpPicture url={imageUrl} />
             </Column>
           ))}
         </Column>
       </Card>
-      {link && routeNames.includes(link) && (
-        <Button label={t(`help.links.${link}`)} onPress={() => follow(link)} />
-      )}
-      <FeedbackCard instructionId={id} onContactSupport={contactSupport} />
+      <BelowFold when={steps.length >= STEPS_PER_SCREEN}>
+        {link && routeNames.includes(link) && (
+          <Button
+            label={t(`help.links.${link}`)}
+            onPress={() => follow(link)}
+          />
+        )}
+        <FeedbackCard instructionId={id} onContactSupport={contactSupport} />
+      </BelowFold>
     </>
   );
 }
@@ -88,5 +94,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: { paddingTop: 2 },
+  text: { flex: 1, paddingTop: 2 },
 });
