@@ -33,19 +33,21 @@ export function ProgressRow({ state, title, detail, children }: Props) {
   const [firstState] = useState(state);
   const isResult = state !== 'running' && state !== 'waiting';
   useAnnouncement(isResult && state !== firstState ? label : undefined);
+  const mark = { accessible: true, role: 'img', 'aria-label': label } as const;
   return (
     <Row top>
-      <View accessible role="img" aria-label={label} style={styles.mark}>
-        {state === 'running' ? (
+      {state === 'running' ? (
+        <View {...mark} style={styles.spinner}>
           <ActivityIndicator aria-hidden color={primary.fill} />
-        ) : (
-          <IconCircle
-            name={MARKS[state].icon}
-            tone={MARKS[state].tone}
-            size={30}
-          />
-        )}
-      </View>
+        </View>
+      ) : (
+        <IconCircle
+          {...mark}
+          name={MARKS[state].icon}
+          tone={MARKS[state].tone}
+          size={30}
+        />
+      )}
       <Fill style={styles.text}>
         <AppText strong tone={state === 'waiting' ? 'secondary' : undefined}>
           {title}
@@ -62,6 +64,6 @@ export function ProgressRow({ state, title, detail, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 30, height: 30, justifyContent: 'center' },
+  spinner: { width: 30, height: 30, justifyContent: 'center' },
   text: { paddingTop: 3 },
 });

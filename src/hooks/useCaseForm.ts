@@ -41,7 +41,7 @@ export function useCaseForm(
       callbackPhone: draft('callbackPhone') ?? '',
     };
   });
-  const { control, handleSubmit, subscribe } = useForm<CaseForm>({
+  const { control, formState, handleSubmit, subscribe } = useForm<CaseForm>({
     resolver: yupResolver(lazy(() => caseFormSchema(provider.country))),
     defaultValues: start,
   });
@@ -79,6 +79,7 @@ export function useCaseForm(
     control,
     firstTopic: start.topic,
     attachment: { run, now, recent, attach, setAttach, notes },
+    invalid: Object.keys(formState.errors).length > 0,
     busy: opening.isPending,
     error: opening.error,
     submit: handleSubmit(opening.mutate),

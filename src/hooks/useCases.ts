@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { knownTo } from '../services/support/cache';
 import { listCases, unsentMessages } from '../services/support/view';
 import { useObserved } from './useObserved';
@@ -36,18 +36,13 @@ export function useReadOnFocus(read: () => Promise<unknown>) {
 
 export function useCases() {
   const { known, own, failure } = useOwnCases();
-  const list = useMemo(() => {
-    const unsent = unsentMessages(known, own);
-    const cases = listCases(known, own).map(shown => ({
-      ...shown,
-      unsent: unsent.filter(item => item.caseId === shown.id).length,
-    }));
-    return { cases, fetchedAt: known.fetchedAt };
-  }, [known, own]);
+  const unsent = unsentMessages(known, own);
   return {
-    // An open thread, which changes what is known, is drawn before the list.
-    ...useDeferredValue(list),
+    cases: listCases(known, own),
+    fetchedAt: known.fetchedAt,
     failure,
+    unsentIn: (caseId: string) =>
+      unsent.filter(item => item.caseId === caseId).length,
     refresh: useReadOnFocus(useServices().support.refresh),
   };
 }

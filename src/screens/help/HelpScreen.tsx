@@ -74,7 +74,6 @@ function Topics() {
       data={[...entries.slice(0, SCREENFUL), ...below]}
       keyExtractor={byPosition}
       renderItem={renderEntry}
-      strictMode
       contentContainerStyle={[pageStyle, styles.list]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Column, Fill, Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { useTranslation } from '../../i18n/useTranslation';
 import {
@@ -22,6 +23,8 @@ import {
 export const CHART_SCREENFUL = 6;
 const SIGNAL_SCALE = { fromDbm: -100, toDbm: -30 };
 const SHORTEST_SPEED_SCALE_MBPS = 50;
+/** The share of the width that each of the two bars takes. */
+const COLUMN = 0.48;
 const HEIGHT = 16;
 const BAR = { y: 3, height: 10, rx: 3 };
 
@@ -38,13 +41,17 @@ export function RoomChart({ rooms }: { rooms: Room[] }) {
   );
   return (
     <Card title={t('optimize.chart.title')}>
-      <Row aria-hidden>
+      <Row aria-hidden gap={0} style={styles.columns}>
         {(['signal', 'speed'] as const).map(column => (
-          <Fill key={column}>
-            <AppText size="caption" strong tone="secondary">
-              {t(`optimize.result.${column}`)}
-            </AppText>
-          </Fill>
+          <AppText
+            key={column}
+            style={styles.column}
+            size="caption"
+            strong
+            tone="secondary"
+          >
+            {t(`optimize.result.${column}`)}
+          </AppText>
         ))}
       </Row>
       {rows.map(room => (
@@ -73,8 +80,8 @@ function ChartRow({ room, topMbps }: { room: Room; topMbps: number }) {
       })
     : `${name}: ${empty.label}`;
   return (
-    <Column gap={2} accessible role="img" aria-label={description}>
-      <AppText size="small" strong>
+    <Column gap={0} accessible role="img" aria-label={description}>
+      <AppText size="small" strong style={styles.name}>
         {name}
         {verdict && (
           <AppText size="small" tone={verdict.tone}>
@@ -82,15 +89,27 @@ function ChartRow({ room, topMbps }: { room: Room; topMbps: number }) {
           </AppText>
         )}
       </AppText>
-      <Row top>
-        <Bar {...signal} />
-        <Bar {...speed} markAt={SLOW_MBPS / topMbps} />
+      <Svg width="100%" height={HEIGHT}>
+        <Bar from={0} fill={signal.fill} />
+        <Bar from={1 - COLUMN} fill={speed.fill} markAt={SLOW_MBPS / topMbps} />
+      </Svg>
+      <Row top gap={0} style={styles.columns}>
+        {[signal, speed].map(({ label }, column) => (
+          <AppText
+            key={column}
+            size="caption"
+            tone="secondary"
+            style={styles.column}
+          >
+            {label}
+          </AppText>
+        ))}
       </Row>
     </Column>
   );
 }
 
-function signalBar(measurement: RoomMeasurement): BarProps {
+function signalBar(measurement: RoomMeasurement): Reading {
   const { rssiDbm, rating } = measurement;
   const { fromDbm, toDbm } = SIGNAL_SCALE;
   return {
@@ -105,7 +124,7 @@ function signalBar(measurement: RoomMeasurement): BarProps {
   };
 }
 
-const speedBar = (measurement: RoomMeasurement, topMbps: number): BarProps => ({
+const speedBar = (measurement: RoomMeasurement, topMbps: number): Reading => ({
   label: describeSpeed(measurement),
   fill: {
     tone: isSlow(measurement) ? 'fault' : 'primary',
@@ -113,40 +132,45 @@ const speedBar = (measurement: RoomMeasurement, topMbps: number): BarProps => ({
   },
 });
 
-interface BarProps {
+interface Reading {
   label: string;
   fill: { tone: Tone; fraction: number } | null;
-  markAt?: number;
 }
 
-const percent = (fraction: number) =>
-  `${Math.min(100, Math.max(1, fraction * 100))}%`;
+/** Even the smallest value leaves a visible stub. */
+const lengthOf = (fraction: number) =>
+  Math.min(1, Math.max(0.01, fraction)) * COLUMN;
 
-function Bar({ label, fill, markAt }: BarProps) {
+const percent = (share: number) => `${share * 100}%` as const;
+
+function Bar(props: Pick<Reading, 'fill'> & { from: number; markAt?: number }) {
+  const { from, fill, markAt } = props;
   const palette = usePalette();
+  const shape = { ...BAR, x: percent(from) };
   return (
-    <Fill gap={0}>
-      <Svg width="100%" height={HEIGHT}>
-        <Rect {...BAR} width="100%" fill={palette.neutral.tint} />
-        {fill && (
-          <Rect
-            {...BAR}
-            width={percent(fill.fraction)}
-            fill={palette[fill.tone].fill}
-          />
-        )}
-        {markAt !== undefined && (
-          <Rect
-            x={percent(markAt)}
-            width={1.5}
-            height={HEIGHT}
-            fill={palette.text}
-          />
-        )}
-      </Svg>
-      <AppText size="caption" tone="secondary">
-        {label}
-      </AppText>
-    </Fill>
+    <>
+      <Rect {...shape} width={percent(COLUMN)} fill={palette.neutral.tint} />
+      {fill && (
+        <Rect
+          {...shape}
+          width={percent(lengthOf(fill.fraction))}
+          fill={palette[fill.tone].fill}
+        />
+      )}
+      {markAt !== undefined && (
+        <Rect
+          x={percent(from + lengthOf(markAt))}
+          width={1.5}
+          height={HEIGHT}
+          fill={palette.text}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { marginBottom: 2 },
+  columns: { justifyContent: 'space-between' },
+  column: { width: percent(COLUMN) },
+});

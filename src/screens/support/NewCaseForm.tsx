@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { type Control, useController, useFormState } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { DESCRIPTION_MAX } from '../../../contract/cases';
 import { AppText } from '../../components/AppText';
 import { BelowFold } from '../../components/BelowFold';
@@ -29,7 +29,6 @@ export function NewCaseForm({ context, onOpened }: Props) {
   const { t } = useTranslation();
   const form = useCaseForm(context, onOpened);
   const { control } = form;
-  const { errors } = useFormState({ control });
   return (
     <Screen
       title={t('support.form.title')}
@@ -38,7 +37,7 @@ export function NewCaseForm({ context, onOpened }: Props) {
           {form.error && (
             <Notice tone="fault" text={describeError(form.error)} />
           )}
-          {Object.keys(errors).length > 0 && (
+          {form.invalid && (
             <AppText size="caption" tone="fault" centered>
               {t('support.form.invalid')}
             </AppText>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, Loading } from '../../components/EmptyState';
@@ -22,7 +21,7 @@ export function SupportScreen() {
 function CaseList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cases, fetchedAt, failure, refresh } = useCases();
+  const { cases, fetchedAt, failure, unsentIn, refresh } = useCases();
   const openBlankCase = () =>
     navigation.navigate('ContactSupport', { topic: '' });
 
@@ -76,16 +75,13 @@ function CaseList() {
         ListEmptyComponent={withoutCases}
         ListFooterComponent={HotlineCard}
         ListFooterComponentStyle={styles.footer}
-        renderItem={renderCase}
-        strictMode
+        renderItem={({ item }) => (
+          <CaseCard {...item} unsent={unsentIn(item.id)} />
+        )}
       />
     </Screen>
   );
 }
-
-const renderCase = ({ item }: { item: ComponentProps<typeof CaseCard> }) => (
-  <CaseCard {...item} />
-);
 
 const styles = StyleSheet.create({
   list: { gap: 12 },

@@ -23,6 +23,7 @@ export function createReader(
 ) {
   const failure = createObservable<unknown>(null);
   let readsBegun = 0;
+  const openedIds = new Set<string>();
 
   /** A read that hung on the old network must not outvote a later one. */
   async function noteOutcome(read: () => Promise<void>) {
@@ -104,9 +105,10 @@ export function createReader(
       noteOutcome(async () => {
         await readList(accountId);
         const known = cache.read(accountId);
-        for (const { caseId, messages } of known.threads) {
+        const savedIds = known.threads.map(({ caseId }) => caseId);
+        for (const caseId of new Set([...openedIds, ...savedIds])) {
           const found = caseIn(known, caseId);
-          if (found && lacksMessages(messages, found.lastSeq)) {
+          if (found && lacksMessages(threadIn(known, caseId), found.lastSeq)) {
             await readNewest(accountId, caseId);
           }
         }
@@ -114,7 +116,7 @@ export function createReader(
 
     /** From now on, catching up includes this thread. */
     openThread(accountId: string, caseId: string) {
-      cache.editThread(accountId, caseId, thread => thread);
+      openedIds.add(caseId);
       return noteOutcome(() => readNewest(accountId, caseId));
     },
 

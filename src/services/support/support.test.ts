@@ -114,6 +114,17 @@ test('the network’s return ends the pause at once', async () => {
   await expectAllSent(app);
 });
 
+test('a thread that was first opened offline is read once the network is back', async () => {
+  const { app, id, desk } = await launchWithCase();
+  airplane(true);
+  await agentSays(desk, 'Missed');
+  await expect(app.support.openThread(id)).rejects.toMatchObject({
+    retryable: true,
+  });
+  airplane(false);
+  await expectThread(app, id, ['Missed']);
+});
+
 test('catching up reads the newest page, and scrolling back the rest', async () => {
   const { app, id, desk } = await launchWithCase();
   await agentSays(desk, 'No. 1');
