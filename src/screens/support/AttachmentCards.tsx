@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
-import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
@@ -38,11 +37,7 @@ export function AttachmentCards(props: Props) {
         ) : (
           <AppText tone="secondary">{t('support.noAnalysis')}</AppText>
         )}
-        {run && attach && (
-          <BelowFold>
-            <AnalysisFacts run={run} />
-          </BelowFold>
-        )}
+        {run && attach && <AnalysisFacts run={run} />}
         {run && !attach && (
           <AppText size="small" tone="secondary">
             {t('support.attachment.off')}
