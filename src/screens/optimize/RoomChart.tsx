@@ -67,10 +67,10 @@ export function RoomChart({ rooms }: { rooms: Room[] }) {
 function ChartRow({ room, topMbps }: { room: Room; topMbps: number }) {
   const { t } = useTranslation();
   const { name, measurement } = room;
-  const empty = { label: t('optimize.chart.empty'), fill: null };
+  const empty = () => ({ label: t('optimize.chart.empty'), fill: null });
   const verdict = measurement && verdictOf(measurement);
-  const signal = measurement ? signalBar(measurement) : empty;
-  const speed = measurement ? speedBar(measurement, topMbps) : empty;
+  const signal = measurement ? signalBar(measurement) : empty();
+  const speed = measurement ? speedBar(measurement, topMbps) : empty();
   const description = verdict
     ? t('optimize.chart.row', {
         name,
@@ -78,7 +78,7 @@ function ChartRow({ room, topMbps }: { room: Room; topMbps: number }) {
         signal: signal.label,
         speed: speed.label,
       })
-    : `${name}: ${empty.label}`;
+    : `${name}: ${signal.label}`;
   return (
     <Column gap={0} accessible role="img" aria-label={description}>
       <AppText size="small" strong style={styles.name}>
