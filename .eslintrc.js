@@ -50,6 +50,15 @@ const banImports = (files, patterns) => ({
   },
 });
 
+const child = ':matches(JSXElement, JSXFragment) > JSXExpressionContainer';
+const text =
+  ':matches(Literal[value=type(string)], TemplateLiteral, CallExpression[callee.name="t"])';
+const bareTexts = [
+  'JSXText[value=/\\S|^ +$/]',
+  `${child} > ${text}`,
+  `${child} > LogicalExpression > ${text}.right`,
+  `${child} > ConditionalExpression > ${text}:not(.test)`,
+];
 const insideText = 'JSXElement[openingElement.name.name=/^(AppText|Label)$/] *';
 const missingOnPhones = 'React Native lacks this, or has only a part of it.';
 
@@ -110,12 +119,7 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           {
-            selector: [
-              ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > :matches(Literal[value=/^/], TemplateLiteral)',
-              'JSXText[value=/\\S|^ +$/]',
-            ]
-              .map(text => `${text}:not(${insideText})`)
-              .join(),
+            selector: `:matches(${bareTexts}):not(${insideText})`,
             message: 'A phone draws text only inside AppText.',
           },
         ],

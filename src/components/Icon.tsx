@@ -1,6 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { type ComponentProps, memo } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Tone, usePalette, useTints } from '../theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -12,15 +12,15 @@ export const Icon = memo(
   ),
 );
 
-interface CircleProps extends AccessibilityProps {
+interface CircleProps {
   name: IconName;
   tone?: Tone;
   size?: keyof typeof sizes;
 }
 
 export const IconCircle = memo(
-  ({ name, tone = 'primary', size = 50, ...rest }: CircleProps) => (
-    <View {...rest} style={[sizes[size], useTints()[tone]]}>
+  ({ name, tone = 'primary', size = 50 }: CircleProps) => (
+    <View style={[sizes[size], useTints()[tone]]}>
       <Icon
         name={name}
         color={usePalette()[tone].text}

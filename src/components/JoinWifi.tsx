@@ -1,14 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useAction } from '../hooks/useAction';
+import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useServices } from '../hooks/useServices';
 import { useTranslation } from '../i18n/useTranslation';
 import type { WifiCredentials } from '../services/ports/wifi';
-import {
-  joinWifi,
-  locatePhone,
-  onPossibleMove,
-} from '../services/wifi/joining';
+import { joinWifi, locatePhone } from '../services/wifi/joining';
 import { Button } from './Button';
 import { FactRow } from './FactRow';
 import { Field } from './Field';
@@ -19,14 +15,8 @@ import { showToast } from './Toasts';
 /** Where the phone is, kept current. Shared by all who ask about one name. */
 export function useWhereabouts(ssid: string) {
   const services = useServices();
-  const { data, refetch } = useQuery({
-    queryKey: ['whereabouts', ssid],
-    queryFn: () => locatePhone(services, ssid),
-    gcTime: 0,
-  });
-  useEffect(
-    () => onPossibleMove(services.device, () => refetch()),
-    [services, refetch],
+  const { data, refetch } = useLiveQuery(['whereabouts', ssid], () =>
+    locatePhone(services, ssid),
   );
   return { where: data, lookAgain: () => refetch() };
 }

@@ -33,21 +33,19 @@ export function ProgressRow({ state, title, detail, children }: Props) {
   const [firstState] = useState(state);
   const isResult = state !== 'running' && state !== 'waiting';
   useAnnouncement(isResult && state !== firstState ? label : undefined);
-  const mark = { accessible: true, role: 'img', 'aria-label': label } as const;
   return (
     <Row top>
-      {state === 'running' ? (
-        <View {...mark} style={styles.spinner}>
+      <View accessible role="img" aria-label={label} style={styles.mark}>
+        {state === 'running' ? (
           <ActivityIndicator aria-hidden color={primary.fill} />
-        </View>
-      ) : (
-        <IconCircle
-          {...mark}
-          name={MARKS[state].icon}
-          tone={MARKS[state].tone}
-          size={30}
-        />
-      )}
+        ) : (
+          <IconCircle
+            name={MARKS[state].icon}
+            tone={MARKS[state].tone}
+            size={30}
+          />
+        )}
+      </View>
       <Fill style={styles.text}>
         <AppText strong tone={state === 'waiting' ? 'secondary' : undefined}>
           {title}
@@ -64,6 +62,6 @@ export function ProgressRow({ state, title, detail, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  spinner: { width: 30, height: 30, justifyContent: 'center' },
+  mark: { width: 30, height: 30, justifyContent: 'center' },
   text: { paddingTop: 3 },
 });

@@ -1,8 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { act, create } from 'react-test-renderer';
-import { i18n } from '../i18n';
 import { Field } from './Field';
 import { Notice } from './Notice';
 import { ProgressRow } from './ProgressRow';
@@ -13,10 +11,7 @@ const announce = jest.mocked(
 const spoken = () => announce.mock.calls.map(([text]) => text);
 
 let tree;
-const show = element =>
-  act(async () =>
-    tree.update(<I18nextProvider i18n={i18n}>{element}</I18nextProvider>),
-  );
+const show = element => act(async () => tree.update(element));
 
 beforeEach(async () => {
   announce.mockClear();
@@ -45,15 +40,27 @@ test('a check is spoken when its result arrives', async () => {
   expect(spoken()).toEqual(['Line: failed']);
 });
 
-test('a failure is spoken, but not a hint or a screen in the background', async () => {
+test('a failure is spoken once its screen is in front, and a hint never', async () => {
+  const onFocus = new Set<() => void>();
+  const background = {
+    isFocused: () => false,
+    addListener(_type, listener) {
+      onFocus.add(listener);
+      return () => onFocus.delete(listener);
+    },
+  };
+  const focus = () => onFocus.forEach(listener => listener());
   await show(
     <>
       <Notice tone="fault" title="Not saved" text="Try again." />
       <Notice text="Stay near the router." />
-      <NavigationContext value={{ isFocused: () => false } as never}>
+      <NavigationContext value={background as never}>
         <Notice tone="fault" text="Another tab failed." />
       </NavigationContext>
     </>,
   );
   expect(spoken()).toEqual(['Not saved. Try again.']);
+  focus();
+  focus();
+  expect(spoken()).toEqual(['Not saved. Try again.', 'Another tab failed.']);
 });

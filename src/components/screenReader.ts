@@ -8,18 +8,27 @@ export const announce = (text: string) =>
 
 /**
  * Speaks the text when it appears or changes, which the roles "status" and
- * "alert" do only in a browser. Screens in the background stay silent.
+ * "alert" do only in a browser. A screen in the background waits for its turn.
  */
 export function useAnnouncement(text: string | undefined) {
   const screen = useContext(NavigationContext);
   const speak = useEffectEvent(() => {
-    if (text && (screen?.isFocused() ?? true)) {
+    if (text) {
       announce(text);
     }
   });
   // A countdown is said once, not every second.
   const wording = text?.replace(/\d+/g, '');
-  useEffect(() => speak(), [wording]);
+  useEffect(() => {
+    if (!screen || screen.isFocused()) {
+      return speak();
+    }
+    const stopWaiting = screen.addListener('focus', () => {
+      stopWaiting();
+      speak();
+    });
+    return stopWaiting;
+  }, [screen, wording]);
 }
 
 export function useScreenReader() {

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { lazy } from 'yup';
+import { formatAge } from '../i18n/format';
 import type { SupportContext } from '../navigation/routes';
 import {
   type CaseForm,
@@ -21,7 +22,7 @@ const FIELDS = ['topic', 'description', 'callbackPhone'] as const;
 const draftName = (field: string) => `newCase/${field}`;
 
 export function useCaseForm(
-  { topic, notes = [] }: SupportContext,
+  { topic, notes }: SupportContext,
   onOpened: (caseId: string) => void,
 ) {
   const { support, analysis, provider, device } = useServices();
@@ -63,7 +64,7 @@ export function useCaseForm(
   const opening = useSingleMutation(async (form: CaseForm) => {
     const caseId = await support.openCase(form, {
       run: attach && run ? run : null,
-      notes,
+      notes: notes ?? [],
     });
     await Promise.all(FIELDS.map(one => drafts.write(draftName(one), '')));
     await withScope(undefined, signal =>
@@ -78,7 +79,14 @@ export function useCaseForm(
   return {
     control,
     firstTopic: start.topic,
-    attachment: { run, now, recent, attach, setAttach, notes },
+    attachment: {
+      run,
+      age: run && formatAge(run.startedAt, now),
+      recent,
+      attach,
+      setAttach,
+      notes,
+    },
     invalid: Object.keys(formState.errors).length > 0,
     busy: opening.isPending,
     error: opening.error,

@@ -42,6 +42,10 @@ const TabBar = memo(
     before.look === now.look && before.state.index === now.state.index,
 );
 
+const barWith = (look: object) => (props: BottomTabBarProps) => (
+  <TabBar {...props} look={look} />
+);
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const { primary, secondaryText } = usePalette();
@@ -59,10 +63,7 @@ export function TabNavigator() {
     tabBarStyle: { height },
   };
   return (
-    <Tabs.Navigator
-      screenOptions={options}
-      tabBar={props => <TabBar {...props} look={options} />}
-    >
+    <Tabs.Navigator screenOptions={options} tabBar={barWith(options)}>
       {tabs.map(({ name, label, TabIcon, TabStack }) => (
         <Tabs.Screen
           key={name}

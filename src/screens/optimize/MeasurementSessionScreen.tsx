@@ -133,7 +133,7 @@ export function MeasurementSessionScreen({
           label={t('optimize.sessions.delete')}
           onPress={() => remove.mutate(name)}
         />
-      </BelowFold>{' '}
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { AnalysisRun } from '../../../contract/analysis';
 import { AppText } from '../../components/AppText';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
@@ -9,7 +11,6 @@ import { Notice } from '../../components/Notice';
 import { ToggleRow } from '../../components/ToggleRow';
 import type { useCaseForm } from '../../hooks/useCaseForm';
 import { useServices } from '../../hooks/useServices';
-import { formatAge } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import { headlineOf } from '../../services/analysis/headline';
 import { fittedNotes } from '../../services/support/caseForm';
@@ -17,11 +18,11 @@ import { fittedNotes } from '../../services/support/caseForm';
 type Props = ReturnType<typeof useCaseForm>['attachment'];
 
 /** All that goes to support besides the form. */
-export function AttachmentCards(props: Props) {
-  const { run, now, recent, attach, setAttach } = props;
+export const AttachmentCards = memo((props: Props) => {
+  const { run, age, recent, attach, setAttach } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const notes = fittedNotes(props.notes);
+  const notes = fittedNotes(props.notes ?? []);
   return (
     <>
       <Card>
@@ -29,7 +30,7 @@ export function AttachmentCards(props: Props) {
           <ToggleRow
             label={t('support.attachment.toggle')}
             hint={t('support.attachment.age', {
-              age: formatAge(run.startedAt, now),
+              age,
             })}
             value={attach}
             onChange={setAttach}
@@ -37,7 +38,11 @@ export function AttachmentCards(props: Props) {
         ) : (
           <AppText tone="secondary">{t('support.noAnalysis')}</AppText>
         )}
-        {run && attach && <AnalysisFacts run={run} />}
+        {run && attach && (
+          <BelowFold>
+            <AnalysisFacts run={run} />
+          </BelowFold>
+        )}
         {run && !attach && (
           <AppText size="small" tone="secondary">
             {t('support.attachment.off')}
@@ -68,7 +73,7 @@ export function AttachmentCards(props: Props) {
       )}
     </>
   );
-}
+});
 
 function AnalysisFacts({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation();

@@ -68,8 +68,8 @@ export function NewCaseForm({ context, onOpened }: Props) {
         inputMode="tel"
         autoComplete="tel"
       />
+      <AttachmentCards {...form.attachment} />
       <BelowFold>
-        <AttachmentCards {...form.attachment} />
         <HotlineCard />
       </BelowFold>
     </Screen>
