@@ -69,3 +69,45 @@ test('an older format is upgraded', async () => {
   const store = storage.open({ ...numbers, upgrades: [one => [one]] });
   expect(store.get()).toEqual([5]);
 });
+
+describe('the check after launch', () => {
+  /** Every item takes long enough for a pause, in which `meanwhile` runs. */
+  function slowPhoneWith(text, meanwhile = async () => undefined) {
+    let now = 0;
+    const clock = {
+      now: () => (now += 10),
+      sleep: jest.fn(async ms => (ms === 0 ? meanwhile() : undefined)),
+    };
+    return { ...phoneWith({ numbers: text }), clock };
+  }
+
+  test('pauses within a long list, and keeps all of it', async () => {
+    const phone = slowPhoneWith('{"format":1,"data":[1,2,3]}');
+    const storage = await openStorage(phone);
+    const store = storage.open(numbers);
+    await storage.checkAll();
+    expect(phone.clock.sleep).toHaveBeenCalledWith(0);
+    expect(store.get()).toEqual([1, 2, 3]);
+  });
+
+  test('does not undo what is saved during a pause', async () => {
+    const phone = slowPhoneWith('{"format":1,"data":[1]}', () =>
+      store.update(list => [...list, 2]),
+    );
+    const storage = await openStorage(phone);
+    const store = storage.open(numbers);
+    await storage.checkAll();
+    expect(store.get()).toEqual([1, 2]);
+  });
+
+  test.each(['[1,"2"]', '[1,null]', '{}'])('sets %s aside', async data => {
+    const text = `{"format":1,"data":${data}}`;
+    const phone = slowPhoneWith(text);
+    const storage = await openStorage(phone);
+    const store = storage.open(numbers);
+    await storage.checkAll();
+    await store.set([5]);
+    expect(storage.damagedKeys.get()).toEqual(['numbers']);
+    expect(Object.values(phone.saved)).toContain(text);
+  });
+});

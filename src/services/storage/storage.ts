@@ -1,21 +1,13 @@
-import type { Schema } from 'yup';
 import { createObservable, type Observable } from '../observable';
 import type { Device } from '../ports';
 import { createQueue } from '../tasks';
+import { decode, decodeWithPauses, type StoreDefinition } from './decode';
 
 export interface Store<T> extends Observable<T> {
   /** Changes the value once it is saved. Rejects with StorageError otherwise. */
   set(value: T): Promise<void>;
   update(change: (current: T) => T): Promise<void>;
   reset(): Promise<void>;
-}
-
-export interface StoreDefinition<T> {
-  key: string;
-  schema: Schema<T>;
-  initial: T;
-  /** `upgrades[0]` turns format 1 into format 2, and so on. */
-  upgrades?: ((older: unknown) => unknown)[];
 }
 
 export class StorageError extends Error {}
@@ -39,7 +31,7 @@ export async function openStorage({
   }
   const damagedKeys = createObservable<string[]>([]);
 
-  const unchecked: (() => unknown)[] = [];
+  const unchecked: (() => Promise<void>)[] = [];
 
   function open<T>(definition: StoreDefinition<T>): Store<T> {
     const { key, initial, upgrades = [] } = definition;
@@ -71,7 +63,21 @@ export async function openStorage({
     }
 
     const loaded = () => (state ??= createObservable(load()));
-    unchecked.push(loaded);
+    unchecked.push(async () => {
+      const text = saved[key];
+      const data =
+        text === undefined
+          ? undefined
+          : await decodeWithPauses(text, definition, clock).catch(
+              () => undefined,
+            );
+      // A screen may have loaded, and even changed, the store meanwhile.
+      if (data !== undefined && !state) {
+        delete saved[key];
+        state = createObservable(data);
+      }
+      loaded(); // Sets aside what turned out to be damaged.
+    });
 
     const update = (change: (current: T) => T) =>
       inOrder(async () => {
@@ -104,7 +110,7 @@ export async function openStorage({
     async checkAll() {
       while (unchecked.length > 0) {
         await clock.sleep(20);
-        unchecked.shift()?.();
+        await unchecked.shift()?.();
       }
     },
     secrets: createSecrets({ keychain, keyValues }),
@@ -151,16 +157,4 @@ function createSecrets({
       }
     },
   };
-}
-
-function decode<T>(text: string, definition: StoreDefinition<T>): T {
-  const { schema, upgrades = [] } = definition;
-  const { format, data } = JSON.parse(text);
-  if (!(format >= 1 && format <= upgrades.length + 1) || data === undefined) {
-    throw new Error(`Unknown format ${format}`);
-  }
-  const current = upgrades
-    .slice(format - 1)
-    .reduce<unknown>((older, upgrade) => upgrade(older), data);
-  return schema.validateSync(current, { strict: true });
 }
