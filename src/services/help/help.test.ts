@@ -5,8 +5,11 @@ import { startHome } from '../../../simulator/home';
 import { createFakeClock } from '../../../testing/fakeClock';
 import { provider } from '../../config/provider';
 import { createServices } from '..';
+import { createApi } from '../api/api';
+import { openStorage } from '../storage/storage';
 import { FACTS } from './facts';
 import { createGuide, justSkipped, notesForSupport, returnTo } from './guide';
+import { createHelp } from './help';
 
 let server, home, clock;
 beforeAll(async () => {
@@ -129,6 +132,37 @@ describe('content', () => {
       ...newer,
       fetchedAt: app.help.content.get().fetchedAt,
     });
+  });
+
+  test('is fetched whole only when its date has changed, and never taken unchecked', async () => {
+    let published = later(shippedHelp, 1);
+    const asked = [];
+    const device = createSimulatedDevice(home);
+    const api = createApi(async ({ url }) => {
+      asked.push(url);
+      return { status: 200, body: JSON.stringify(published) };
+    }, '');
+    const help = createHelp({
+      api,
+      device,
+      storage: await openStorage(device),
+    });
+    await help.refresh();
+    const first = help.content.get();
+
+    await clock.sleep(60_000);
+    expect(await help.refresh()).toBe(true);
+    expect(asked).toEqual(['/help', '/instructions', '/help']);
+    expect(help.content.get().topics).toBe(first.topics);
+    expect(help.content.get().fetchedAt).not.toBe(first.fetchedAt);
+
+    const [topic, ...rest] = shippedHelp.topics;
+    published = later(
+      { ...shippedHelp, topics: [{ ...topic, title: 7 }, ...rest] },
+      2,
+    );
+    expect(await help.refresh()).toBe(false);
+    expect(help.content.get().topics).toBe(first.topics);
   });
 
   test.each([

@@ -35,11 +35,10 @@ const cacheSchema = object({
   content: helpContentSchema.nullable().defined(),
 });
 
+const datedSchema = helpContentSchema.pick(['updatedAt']);
+
 const isNewerThanShipped = ({ updatedAt }: { updatedAt: string }) =>
   Date.parse(updatedAt) > Date.parse(shippedHelp.updatedAt);
-
-const isFlawless = (content: HelpContent) =>
-  findHelpFlaws(content).length === 0;
 
 export function createHelp(dependencies: HelpDependencies) {
   const { api, storage, device } = dependencies;
@@ -49,6 +48,15 @@ export function createHelp(dependencies: HelpDependencies) {
     initial: { fetchedAt: null, content: null },
   });
   let shown: { from: unknown; help: CurrentHelp } | undefined;
+  let lastFlawless: HelpContent | undefined;
+
+  function isFlawless(content: HelpContent) {
+    if (content !== lastFlawless && findHelpFlaws(content).length > 0) {
+      return false;
+    }
+    lastFlawless = content;
+    return true;
+  }
 
   // An app update can overtake the cached copy, or link to what it lacks.
   function currentHelp() {
@@ -66,9 +74,16 @@ export function createHelp(dependencies: HelpDependencies) {
   }
 
   async function fetchNewerContent(): Promise<HelpContent | null> {
-    const help = await api({ path: '/help', reply: helpReplySchema });
+    const help = await api({ path: '/help', reply: datedSchema });
     if (!isNewerThanShipped(help)) {
       return null;
+    }
+    // The server never changes help without its date, and checking it is slow.
+    if (help.updatedAt === currentHelp().updatedAt) {
+      return cache.get().content;
+    }
+    if (!helpReplySchema.isValidSync(help, { strict: true })) {
+      throw new ApiError('bad_reply');
     }
     const { updatedAt, instructions } = await api({
       path: '/instructions',
