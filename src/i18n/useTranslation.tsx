@@ -1,13 +1,14 @@
 import { createContext, type ReactNode, useContext, useMemo } from 'react';
 import { useTranslation as useCatalogue } from 'react-i18next';
 import { i18n } from '.';
+import { withPlainLookUp } from './plainTexts';
 
 const TranslationContext = createContext({ t: i18n.t });
 
 /** Subscribes once for all: the library's hook copies i18next at every mount. */
 export function TranslationProvider({ children }: { children: ReactNode }) {
   const { t } = useCatalogue(undefined, { i18n });
-  const value = useMemo(() => ({ t }), [t]);
+  const value = useMemo(() => ({ t: withPlainLookUp(t) }), [t]);
   return <TranslationContext value={value}>{children}</TranslationContext>;
 }
 
