@@ -16,7 +16,7 @@ import { TranslationProvider } from './src/i18n/useTranslation';
 import { Navigation } from './src/navigation/Navigation';
 import { StartFailedScreen } from './src/screens/home/StartFailedScreen';
 import { createServices, type Services } from './src/services';
-import { PaletteProvider } from './src/theme';
+import { ThemeProvider } from './src/theme';
 
 // The router answers without internet, so nothing waits for being online.
 const queryClient = new QueryClient({
@@ -51,16 +51,22 @@ function Start() {
   if (start.data) {
     return <Running services={start.data} />;
   }
-  return start.isError && <StartFailedScreen onRetry={start.refetch} />;
+  return (
+    start.isError && (
+      <ThemeProvider choice="system">
+        <StartFailedScreen onRetry={start.refetch} />
+      </ThemeProvider>
+    )
+  );
 }
 
 function Running({ services }: { services: Services }) {
   useEffect(() => services.keepInSync(), [services]);
   return (
     <ServicesContext value={services}>
-      <PaletteProvider choice={useObserved(services.theme)}>
+      <ThemeProvider choice={useObserved(services.theme)}>
         <Navigation />
-      </PaletteProvider>
+      </ThemeProvider>
     </ServicesContext>
   );
 }

@@ -12,15 +12,21 @@ const PALETTES = {
 };
 
 const PaletteContext = createContext(PALETTES.light);
+const LargeTextContext = createContext(false);
 
-export function PaletteProvider(props: {
+export function ThemeProvider(props: {
   choice: ThemeChoice;
   children: ReactNode;
 }) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = props.choice === 'system' ? system : props.choice;
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <PaletteContext value={PALETTES[scheme]}>{props.children}</PaletteContext>
+    <PaletteContext value={PALETTES[scheme]}>
+      <LargeTextContext value={width / fontScale < 250}>
+        {props.children}
+      </LargeTextContext>
+    </PaletteContext>
   );
 }
 
@@ -47,7 +53,4 @@ export const useTints = themedStyles(palette => ({
 }));
 
 /** Whether the text is so large for this screen that decoration must give way. */
-export function useLargeText() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 250;
-}
+export const useLargeText = () => useContext(LargeTextContext);
