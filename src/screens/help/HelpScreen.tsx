@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import {
   HELP_CATEGORIES,
   type HelpCategory,
 } from '../../../contract/help/schema';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { Column } from '../../components/Layout';
-import { pageStyle, Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toasts';
+import { Screen } from '../../components/Screen';
 import { useLandlineReading } from '../../hooks/useLandlineReading';
 import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
-import { formatDate, formatDateTime } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createTopicSearch } from '../../services/help/search';
 import { type HelpEntry, HelpRow } from './HelpRow';
 import { LandlineHelpCard } from './LandlineHelpCard';
+import { TopicList } from './TopicList';
 
 const SCREENFUL = 7;
+const NO_ENTRIES: HelpEntry[] = [];
 
 export function HelpScreen() {
   const { t } = useTranslation();
@@ -41,11 +38,6 @@ function Topics() {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<HelpCategory | null>(null);
   const search = useMemo(() => createTopicSearch(topics), [topics]);
-  const refresh = useMutation({
-    mutationFn: help.refresh,
-    onSuccess: updated =>
-      updated || showToast(t('help.refreshFailed'), 'fault'),
-  });
 
   const entries = useMemo(() => {
     const found = search(query, category);
@@ -62,7 +54,8 @@ function Topics() {
   }, [search, query, category, t]);
 
   // A keystroke changes the rows in sight. Those below follow its frame.
-  const below = useDeferredValue(entries).slice(SCREENFUL, entries.length);
+  const settled = useDeferredValue(entries);
+  const below = useMemo(() => settled.slice(SCREENFUL), [settled]);
 
   function showAll() {
     setQuery('');
@@ -70,47 +63,31 @@ function Topics() {
   }
 
   return (
-    <FlatList
-      data={[...entries.slice(0, SCREENFUL), ...below]}
-      keyExtractor={byPosition}
-      renderItem={renderEntry}
-      contentContainerStyle={[pageStyle, styles.list]}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      initialNumToRender={SCREENFUL}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
-      ListHeaderComponent={
-        <Column>
-          <Field
-            hideLabel
-            label={t('help.search')}
-            placeholder={t('help.search')}
-            icon="magnify"
-            returnKeyType="search"
-            clearButtonMode="while-editing"
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={200}
-            value={query}
-            onChangeText={setQuery}
-          />
-          <Categories value={category} onChange={setCategory} />
-          {category === 'phone' && !query.trim() && <Landline />}
-        </Column>
-      }
-      ListEmptyComponent={<NothingFound onShowAll={showAll} />}
-      ListFooterComponent={ContentDate}
-    />
+    <TopicList entries={entries.length > SCREENFUL ? below : NO_ENTRIES}>
+      <Column>
+        <Field
+          hideLabel
+          label={t('help.search')}
+          placeholder={t('help.search')}
+          icon="magnify"
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={200}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <Categories value={category} onChange={setCategory} />
+        {category === 'phone' && !query.trim() && <Landline />}
+      </Column>
+      {entries.slice(0, SCREENFUL).map((entry, position) => (
+        <HelpRow key={position} entry={entry} />
+      ))}
+      {entries.length === 0 && <NothingFound onShowAll={showAll} />}
+    </TopicList>
   );
 }
-
-/** A keystroke then changes the rows' text instead of building new rows. */
-const byPosition = (_: HelpEntry, index: number) => String(index);
-
-const renderEntry = ({ item }: { item: HelpEntry }) => <HelpRow entry={item} />;
 
 const Categories = memo(
   (props: {
@@ -152,21 +129,3 @@ function NothingFound({ onShowAll }: { onShowAll(): void }) {
     </EmptyState>
   );
 }
-
-const ContentDate = memo(() => {
-  const { t } = useTranslation();
-  const { fetchedAt, updatedAt } = useObserved(useServices().help.content);
-  return (
-    <AppText size="caption" tone="secondary" centered style={styles.date}>
-      {fetchedAt
-        ? t('help.fetched', { date: formatDateTime(fetchedAt) })
-        : t('help.shipped', { date: formatDate(updatedAt) })}
-    </AppText>
-  );
-});
-
-const styles = StyleSheet.create({
-  // A virtualised list does not count gaps when it measures its rows.
-  list: { gap: 0 },
-  date: { paddingTop: 20 },
-});
