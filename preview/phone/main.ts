@@ -1,9 +1,5 @@
 import { AppRegistry, Dimensions } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import App from '../../App';
-
-// As on a phone, tabs in the background are not drawn and take no focus.
-enableScreens();
 
 // A browser has no font scale. The accessibility audit imitates one.
 Dimensions.addEventListener('change', ({ window }) => {

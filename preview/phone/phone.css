@@ -38,3 +38,17 @@ div:focus-within:has(
   width: 100%;
   border: 0;
 }
+
+.scene {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* As on a phone, a covered screen or tab is not drawn and takes no focus. */
+.scene[aria-hidden='true'],
+[aria-hidden='true'] .scene {
+  content-visibility: hidden;
+}

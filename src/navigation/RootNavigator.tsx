@@ -7,6 +7,7 @@ import { useTranslation } from '../i18n/useTranslation';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import type { Routes } from './routes';
+import { stackLayout } from './stackLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -24,6 +25,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       initialRouteName={account.welcomeSeen.get() ? 'Tabs' : 'Welcome'}
+      layout={stackLayout}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

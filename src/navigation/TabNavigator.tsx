@@ -11,6 +11,7 @@ import { Icon } from '../components/Icon';
 import { useTranslation } from '../i18n/useTranslation';
 import { usePalette } from '../theme';
 import { SHARED_SCREENS, TABS } from './screens';
+import { stackLayout } from './stackLayout';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -21,7 +22,10 @@ const tabs = TABS.map(tab => ({
     <Icon name={tab.icon} color={color} />
   ),
   TabStack: () => (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      layout={stackLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {Object.entries({ [tab.name]: tab.screen, ...SHARED_SCREENS }).map(
         ([name, screen]) => (
           <Stack.Screen
