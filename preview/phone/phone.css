@@ -45,6 +45,8 @@ div:focus-within:has(
   display: flex;
   flex-direction: column;
   contain: strict;
+  /* Inherited from the tab, this would restyle all of it at every switch. */
+  pointer-events: auto;
 }
 
 /* As on a phone, a covered screen or tab is not drawn and takes no focus. */
