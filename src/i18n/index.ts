@@ -14,6 +14,7 @@ import router from './en/router.json';
 import share from './en/share.json';
 import support from './en/support.json';
 import wizard from './en/wizard.json';
+import { withPlainLookUp } from './plainTexts';
 
 const english = {
   account,
@@ -54,4 +55,4 @@ void i18n.init({
 });
 
 /** For services. Components use `useTranslation`. */
-export const t = i18n.t;
+export const t = withPlainLookUp(i18n);

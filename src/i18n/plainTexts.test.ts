@@ -1,5 +1,4 @@
 import { i18n, t } from '.';
-import { withPlainLookUp } from './plainTexts';
 
 const keysOf = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([name, text]) =>
@@ -13,11 +12,10 @@ test.each(['en', 'en-GB', 'de-DE'])(
   async language => {
     await i18n.changeLanguage(language);
     const keys = keysOf(i18n.getResourceBundle('en', 'translation'));
-    const quick = withPlainLookUp(t);
     expect(keys.length).toBeGreaterThan(500);
-    expect([...keys, 'missing'].map(key => quick(key))).toEqual(
-      [...keys, 'missing'].map(key => t(key)),
+    expect([...keys, 'missing'].map(key => t(key))).toEqual(
+      [...keys, 'missing'].map(key => i18n.t(key)),
     );
-    expect(quick('optimize.sessions.rooms', { count: 2 })).toBe('2 rooms');
+    expect(t('optimize.sessions.rooms', { count: 2 })).toBe('2 rooms');
   },
 );
