@@ -114,20 +114,22 @@ export function MeasurementSessionScreen({
               />
             </Notice>
           )}
-          {rooms.length < MAX_ROOMS ? (
-            <Card compact>
-              <NameForm
-                label={t('optimize.rooms.name')}
-                placeholder={t('optimize.rooms.example')}
-                submitLabel={t('optimize.rooms.add')}
-                rule={roomNameField(rooms)}
-                onSave={roomName => measurements.addRoom(sessionId, roomName)}
-              />
-            </Card>
-          ) : (
-            <Notice text={t('optimize.rooms.full', { max: MAX_ROOMS })} />
-          )}
         </Column>
+      </BelowFold>
+      <BelowFold when={rooms.length > 1}>
+        {rooms.length < MAX_ROOMS ? (
+          <Card compact>
+            <NameForm
+              label={t('optimize.rooms.name')}
+              placeholder={t('optimize.rooms.example')}
+              submitLabel={t('optimize.rooms.add')}
+              rule={roomNameField(rooms)}
+              onSave={roomName => measurements.addRoom(sessionId, roomName)}
+            />
+          </Card>
+        ) : (
+          <Notice text={t('optimize.rooms.full', { max: MAX_ROOMS })} />
+        )}
         <Button
           kind="danger"
           label={t('optimize.sessions.delete')}
