@@ -3,8 +3,6 @@ import { instantField } from '../../../contract/fields';
 import {
   type HelpContent,
   helpContentSchema,
-  helpReplySchema,
-  instructionsReplySchema,
 } from '../../../contract/help/schema';
 import { shippedHelp } from '../../../contract/help/shipped';
 import { findHelpFlaws } from '../../../contract/help/verify';
@@ -78,23 +76,22 @@ export function createHelp(dependencies: HelpDependencies) {
     if (!isNewerThanShipped(help)) {
       return null;
     }
-    // The server never changes help without its date, and checking it is slow.
-    if (help.updatedAt === currentHelp().updatedAt) {
-      return cache.get().content;
-    }
-    if (!helpReplySchema.isValidSync(help, { strict: true })) {
-      throw new ApiError('bad_reply');
-    }
-    const { updatedAt, instructions } = await api({
-      path: '/instructions',
-      reply: instructionsReplySchema,
-    });
-    const content = { ...help, instructions };
+    const rest = await api({ path: '/instructions', reply: datedSchema });
+    const content = { ...help, ...rest };
     // The dates differ when new help was published between the two requests.
-    if (updatedAt !== help.updatedAt || !isFlawless(content)) {
+    if (rest.updatedAt !== help.updatedAt) {
       throw new ApiError('bad_reply');
     }
-    return content;
+    // Comparing is far quicker than checking all topics again.
+    const held = cache.get().content;
+    const checked =
+      JSON.stringify(content) === JSON.stringify(held)
+        ? held
+        : helpContentSchema.isValidSync(content, { strict: true }) && content;
+    if (!checked || !isFlawless(checked)) {
+      throw new ApiError('bad_reply');
+    }
+    return checked;
   }
 
   async function updateCache() {
