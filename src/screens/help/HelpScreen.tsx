@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import {
   HELP_CATEGORIES,
   type HelpCategory,
@@ -15,12 +15,9 @@ import { useObserved } from '../../hooks/useObserved';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createTopicSearch } from '../../services/help/search';
-import { type HelpEntry, HelpRow } from './HelpRow';
+import type { HelpEntry } from './HelpRow';
 import { LandlineHelpCard } from './LandlineHelpCard';
 import { TopicList } from './TopicList';
-
-const SCREENFUL = 7;
-const NO_ENTRIES: HelpEntry[] = [];
 
 export function HelpScreen() {
   const { t } = useTranslation();
@@ -53,17 +50,13 @@ function Topics() {
         );
   }, [search, query, category, t]);
 
-  // A keystroke changes the rows in sight. Those below follow its frame.
-  const settled = useDeferredValue(entries);
-  const below = useMemo(() => settled.slice(SCREENFUL), [settled]);
-
   function showAll() {
     setQuery('');
     setCategory(null);
   }
 
   return (
-    <TopicList entries={entries.length > SCREENFUL ? below : NO_ENTRIES}>
+    <TopicList entries={entries}>
       <Column>
         <Field
           hideLabel
@@ -81,9 +74,6 @@ function Topics() {
         <Categories value={category} onChange={setCategory} />
         {category === 'phone' && !query.trim() && <Landline />}
       </Column>
-      {entries.slice(0, SCREENFUL).map((entry, position) => (
-        <HelpRow key={position} entry={entry} />
-      ))}
       {entries.length === 0 && <NothingFound onShowAll={showAll} />}
     </TopicList>
   );

@@ -1,5 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { createContext, memo, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+} from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { pageStyle } from '../../components/Screen';
@@ -10,19 +16,33 @@ import { formatDate, formatDateTime } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import { type HelpEntry, HelpRow } from './HelpRow';
 
-const HeadContext = createContext<ReactNode>(null);
-const Head = () => useContext(HeadContext);
+const SCREENFUL = 7;
 
-/** The children scroll above the entries, and change without the list rendering. */
-export function TopicList(props: {
+interface Props {
   entries: HelpEntry[];
+  /** Scrolls above the entries. */
   children: ReactNode;
-}) {
+}
+
+const Latest = createContext<Props>({ entries: [], children: null });
+
+/** A keystroke changes the head and the first rows. The list follows its frame. */
+export function TopicList(props: Props) {
+  const { entries } = props;
+  const settled = useDeferredValue(entries);
+  const staysLong = Math.min(entries.length, settled.length) > SCREENFUL;
   return (
-    <HeadContext value={props.children}>
-      <List entries={props.entries} />
-    </HeadContext>
+    <Latest value={props}>
+      <List entries={staysLong ? settled : entries} />
+    </Latest>
   );
+}
+
+const Head = () => useContext(Latest).children;
+
+function FirstRow({ index }: { index: number }) {
+  const entry = useContext(Latest).entries[index];
+  return entry === undefined ? null : <HelpRow entry={entry} />;
 }
 
 const List = memo(({ entries }: { entries: HelpEntry[] }) => {
@@ -40,7 +60,7 @@ const List = memo(({ entries }: { entries: HelpEntry[] }) => {
       contentContainerStyle={[pageStyle, styles.list]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      initialNumToRender={1}
+      initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={4}
       windowSize={3}
       refreshing={refresh.isPending}
@@ -53,7 +73,8 @@ const List = memo(({ entries }: { entries: HelpEntry[] }) => {
 
 /** A keystroke then changes the rows' text instead of building new rows. */
 const byPosition = (_: HelpEntry, index: number) => String(index);
-const renderEntry = ({ item }: { item: HelpEntry }) => <HelpRow entry={item} />;
+const renderEntry = ({ item, index }: { item: HelpEntry; index: number }) =>
+  index < SCREENFUL ? <FirstRow index={index} /> : <HelpRow entry={item} />;
 
 const ContentDate = memo(() => {
   const { t } = useTranslation();
