@@ -1,4 +1,4 @@
-import { PROBE_NONCE, probeReply } from '../../contract/probe';
+import { PROBE_NONCE, PROBE_PADDING, probeReply } from '../../contract/probe';
 import type { DirectRoute } from '../http/httpServer';
 import { invalid, sendRefusal } from '../http/refusals';
 
@@ -12,6 +12,9 @@ const HEADERS = [
   ...['cache-control', 'no-store, no-transform'],
 ];
 
+// As bytes, it is sent without being copied for each reply.
+const PADDING = Buffer.from(PROBE_PADDING);
+
 const badNonce = invalid('Use 16 to 64 lower-case hex digits.', 'nonce');
 const badSize = invalid('Use "small" or "large".', 'size');
 
@@ -24,7 +27,13 @@ export const answerProbe: DirectRoute = (response, query) => {
   if (size !== 'small' && size !== 'large') {
     return sendRefusal(response, badSize);
   }
-  const body = probeReply(nonce, size);
-  response.writeHead(200, [...HEADERS, 'content-length', String(body.length)]);
-  response.end(body, 'latin1');
+  const line = probeReply(nonce, 'small');
+  const length = line.length + (size === 'large' ? PADDING.length : 0);
+  response.writeHead(200, [...HEADERS, 'content-length', String(length)]);
+  if (size === 'large') {
+    response.write(line, 'latin1');
+    response.end(PADDING);
+  } else {
+    response.end(line, 'latin1');
+  }
 };
